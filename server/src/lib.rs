@@ -1,0 +1,3 @@
+//! Server of the Cierzo app.
+
+pub mod walk;

@@ -1,0 +1,1 @@
+//! Pedestrian routing over an OpenStreetMap extract.

@@ -1,0 +1,47 @@
+import type { Coordinates, Position } from '@/domain/geo';
+import type { TransportMode } from '@/types/models';
+
+import type { ApiClient } from './apiClient';
+
+export type Unsubscribe = () => void;
+
+/** `blocked` is a denial that only the system settings can reverse. */
+export type LocationPermission = 'undetermined' | 'granted' | 'denied' | 'blocked';
+
+export interface LocationService {
+  getPermission(): Promise<LocationPermission>;
+  requestPermission(): Promise<LocationPermission>;
+  /** A recent fix that the system already has, or null. Does not wait for the GPS. */
+  getRecentPosition(): Promise<Position | null>;
+  watchPosition(onPosition: (position: Position) => void): Unsubscribe;
+  openSystemSettings(): Promise<void>;
+}
+
+export interface ConnectivityService {
+  /** Calls `onChange` with the current state, then on every change. */
+  watchConnectivity(onChange: (isOnline: boolean) => void): Unsubscribe;
+}
+
+/** A tram platform, bus pole or bike station. */
+export interface WalkDestination extends Coordinates {
+  mode: TransportMode;
+  id: string;
+}
+
+/** Street distances to one destination from sample points around an origin. */
+export interface WalkSamples {
+  samples: (Coordinates & { distance_m: number })[];
+}
+
+export interface RouteService {
+  /** `gridPoint` is already rounded: the exact position is never passed to an implementation. */
+  getWalk(gridPoint: Coordinates, destination: WalkDestination, signal: AbortSignal): Promise<WalkSamples>;
+}
+
+/** Everything that depends on the device or the network. The entry point provides it. */
+export interface Services {
+  api: ApiClient;
+  route: RouteService;
+  location: LocationService;
+  connectivity: ConnectivityService;
+}
