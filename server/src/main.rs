@@ -1,1 +1,7 @@
-fn main() {}
+fn main() -> anyhow::Result<()> {
+    println!(
+        "{}",
+        cierzo_server::routes::build_openapi().to_pretty_json()?
+    );
+    Ok(())
+}

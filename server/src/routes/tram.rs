@@ -1,0 +1,36 @@
+use axum::response::Response;
+use serde::Deserialize;
+use utoipa::IntoParams;
+
+use super::extract::ApiQuery;
+use crate::error::{ApiError, ErrorResponse};
+use crate::tram::TramArrivals;
+
+#[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
+#[into_params(parameter_in = Query)]
+pub struct TramArrivalsQuery {
+    /// Without it, the response has the next arrival per direction at every stop.
+    pub stop_id: Option<String>,
+}
+
+/// Get the trams of the next 30 minutes.
+#[utoipa::path(
+    get,
+    path = "/tram/arrivals",
+    tag = "tram",
+    params(TramArrivalsQuery),
+    responses(
+        (status = 200, description = "Current arrivals, or the last valid ones with `hasSourceError`", body = TramArrivals),
+        (status = 304, description = "`If-None-Match` is current"),
+        (status = 400, description = "Invalid parameter", body = ErrorResponse),
+        (status = 404, description = "Unknown `stopId`", body = ErrorResponse),
+        (status = 502, description = "The source failed and nothing is cached", body = ErrorResponse),
+        (status = 503, description = "No network has been imported yet", body = ErrorResponse),
+    )
+)]
+pub async fn get_tram_arrivals(
+    ApiQuery(_query): ApiQuery<TramArrivalsQuery>,
+) -> Result<Response, ApiError> {
+    Err(ApiError::NetworkUnavailable)
+}
