@@ -1,4 +1,4 @@
-const EARTH_RADIUS_M: f64 = 6_371_008.8;
+pub(super) const EARTH_RADIUS_M: f64 = 6_371_008.8;
 
 /// A WGS 84 position in degrees.
 #[derive(Clone, Copy, Debug, PartialEq)]
