@@ -143,3 +143,6 @@ fn create_sample(position: Position, distance_m: f32) -> WalkSample {
         distance_m: distance_m.round() as u32,
     }
 }
+
+#[cfg(test)]
+mod tests;
