@@ -1,0 +1,4 @@
+/** The city's timestamp format: Europe/Madrid local time without an offset, as in `2026-11-09T13:40:02`. */
+export function formatMadridTime(time: Date): string {
+  return time.toLocaleString('sv-SE', { timeZone: 'Europe/Madrid' }).replace(' ', 'T');
+}

@@ -1,0 +1,45 @@
+import type { Station } from '../stations';
+
+const STATION_ROWS: [name: string, lat: number, lon: number][] = [
+  ['Pza. España', 41.6521, -0.8805],
+  ['Pza. San Miguel', 41.6494, -0.8761],
+  ['Pza. de los Sitios', 41.6482, -0.8799],
+  ['Pza. San Pedro Nolasco', 41.6531, -0.8769],
+  ['Pza. del Pilar', 41.6558, -0.8779],
+  ['Mercado Central', 41.6563, -0.8829],
+  ['Pza. Aragón', 41.6483, -0.8846],
+  ['Puerta del Carmen', 41.6501, -0.8872],
+  ['Pza. de la Magdalena', 41.6524, -0.8733],
+  ['Parque Bruil', 41.6492, -0.8701],
+  ['Pza. del Portillo', 41.6555, -0.8941],
+  ['Palacio de la Aljafería', 41.6557, -0.8976],
+  ['Pza. Europa', 41.6606, -0.8909],
+  ['Estación Delicias', 41.6586, -0.9098],
+  ['Palacio de Congresos', 41.6699, -0.9037],
+  ['Gran Vía - Goya', 41.6443, -0.8914],
+  ['Pza. San Francisco', 41.6411, -0.8956],
+  ['Parque Grande José Antonio Labordeta', 41.6359, -0.8961],
+  ['Estadio de la Romareda', 41.6362, -0.9013],
+  ['Casablanca', 41.6316, -0.9061],
+  ['Paseo Sagasta', 41.6424, -0.8862],
+  ['Parque Pignatelli', 41.6355, -0.8857],
+  ['Camino de las Torres', 41.6424, -0.8785],
+  ['Miguel Servet', 41.6447, -0.8699],
+  ['Pabellón Príncipe Felipe', 41.6372, -0.8662],
+  ['Balcón de San Lázaro', 41.6581, -0.8736],
+  ['Avda. Cataluña', 41.6611, -0.8626],
+  ['María Zambrano', 41.6704, -0.8891],
+  ['Campus Río Ebro', 41.6831, -0.8889],
+  ['Valdespartera', 41.6215, -0.9242],
+];
+
+// As in the real feeds, the id differs from the post number that prefixes the name.
+export const SAMPLE_STATIONS: Station[] = STATION_ROWS.map(([name, lat, lon], index) => ({
+  id: String(201 + index),
+  title: `${index + 1}- ${name}`,
+  lat,
+  lon,
+  bikeCount: (7 + index * 5) % 18,
+  dockCount: 19 - ((7 + index * 5) % 18),
+  isInService: true,
+}));
