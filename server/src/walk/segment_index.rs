@@ -1,6 +1,6 @@
 //! Snaps positions to the nearest street.
 
-use rstar::{AABB, PointDistance, RTree, RTreeObject};
+use rstar::{AABB, PointDistance, RStarInsertionStrategy, RTree, RTreeObject, RTreeParams};
 
 use super::projection::{Position, measure_distance, measure_squared_distance};
 use super::topology::EdgePoint;
@@ -50,11 +50,21 @@ impl PointDistance for Segment {
     }
 }
 
-pub struct SegmentIndex(RTree<Segment>);
+/// Nodes of 16 children build and query faster than the default of 6 on the city's streets.
+struct TreeParams;
+
+impl RTreeParams for TreeParams {
+    const MIN_SIZE: usize = 4;
+    const MAX_SIZE: usize = 16;
+    const REINSERTION_COUNT: usize = 2;
+    type DefaultInsertionStrategy = RStarInsertionStrategy;
+}
+
+pub struct SegmentIndex(RTree<Segment, TreeParams>);
 
 impl SegmentIndex {
     pub fn new(segments: Vec<Segment>) -> Self {
-        Self(RTree::bulk_load(segments))
+        Self(RTree::bulk_load_with_params(segments))
     }
 
     /// The street point nearest to `position`; `None` only for an empty index.
