@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import concurrently from 'concurrently';
+import { concurrently } from 'concurrently';
 
 import { listenOnLoopback } from './listenOnLoopback';
 import { createMockUpstream } from './mock-upstream/createMockUpstream';
