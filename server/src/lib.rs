@@ -1,7 +1,16 @@
 //! Server of the Cierzo app.
 
+pub mod clock;
+pub mod config;
+pub mod database;
 pub mod error;
 pub mod network;
+pub mod prepared_response;
 pub mod routes;
+pub mod server;
+pub mod state;
+pub mod text;
 pub mod tram;
+pub mod upstream;
 pub mod walk;
+pub mod walk_service;

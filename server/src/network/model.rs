@@ -94,6 +94,9 @@ pub struct BusDirection {
     /// Scheduled time from the first pole to each entry of `pole_ids`.
     #[serde(skip)]
     pub running_times_s: Vec<u32>,
+    /// `trip_headsign` as published, which the destinations of live estimates repeat.
+    #[serde(skip)]
+    pub source_headsign: String,
 }
 
 #[derive(Debug, Serialize, ToSchema)]
@@ -107,4 +110,26 @@ pub struct BusPole {
     pub lat: f64,
     pub lon: f64,
     pub line_ids: Vec<String>,
+}
+
+impl Network {
+    pub fn find_tram_stop(&self, id: &str) -> Option<&TramStop> {
+        self.tram_stops.iter().find(|stop| stop.id == id)
+    }
+
+    pub fn find_tram_platform(&self, id: &str) -> Option<&TramPlatform> {
+        self.tram_stops
+            .iter()
+            .flat_map(|stop| &stop.platforms)
+            .find(|platform| platform.id == id)
+    }
+
+    pub fn find_bus_pole(&self, id: &str) -> Option<&BusPole> {
+        let number: u32 = id.parse().ok()?;
+        let index = self
+            .bus_poles
+            .binary_search_by_key(&number, |pole| pole.number)
+            .ok()?;
+        Some(&self.bus_poles[index])
+    }
 }

@@ -1,9 +1,13 @@
-use axum::response::Response;
+use axum::Json;
+use axum::extract::State;
 use chrono::{DateTime, Utc};
 use serde::Serialize;
 use utoipa::ToSchema;
 
 use crate::error::{ApiError, ErrorResponse};
+use crate::state::SharedState;
+use crate::tram::TramSource;
+use crate::upstream::cache::{Source, SourceStatus};
 
 #[derive(Serialize, ToSchema)]
 pub struct Health {
@@ -44,6 +48,32 @@ pub enum SourceState {
         (status = 503, description = "No network has been imported yet", body = ErrorResponse),
     )
 )]
-pub async fn get_health() -> Result<Response, ApiError> {
-    Err(ApiError::NetworkUnavailable)
+pub async fn get_health(State(state): State<SharedState>) -> Result<Json<Health>, ApiError> {
+    // The server listens only after the streets are loaded, so readiness depends on the network.
+    state.network.get_snapshot()?;
+    let now = state.clock.now();
+    let statuses = [
+        ("gtfs", state.network.get_status()),
+        (TramSource::NAME, state.tram.get_status()),
+    ];
+    let sources = statuses
+        .map(|(name, status)| describe_source(name, status, now))
+        .into();
+    Ok(Json(Health { sources }))
+}
+
+fn describe_source(name: &'static str, status: SourceStatus, now: DateTime<Utc>) -> SourceHealth {
+    let state = match (status.is_failing, status.fetched_at) {
+        (true, _) => SourceState::Failing,
+        (false, Some(_)) => SourceState::Ok,
+        (false, None) => SourceState::Idle,
+    };
+    SourceHealth {
+        name,
+        state,
+        fetched_at: status.fetched_at,
+        age_s: status
+            .fetched_at
+            .map(|fetched_at| (now - fetched_at).num_seconds()),
+    }
 }

@@ -1,29 +1,79 @@
 //! The router and its OpenAPI document.
 
 mod extract;
-pub mod health;
-pub mod network;
-pub mod tram;
-pub mod walk;
+mod health;
+mod middleware;
+mod network;
+mod tram;
+mod walk;
 
+use axum::Router;
+use axum::http::{HeaderValue, header};
+use axum::middleware::from_fn;
+use tower::ServiceBuilder;
+use tower_http::catch_panic::CatchPanicLayer;
+use tower_http::compression::CompressionLayer;
+use tower_http::set_header::SetResponseHeaderLayer;
+use tower_http::trace::TraceLayer;
 use utoipa::OpenApi;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
+
+use crate::error::ApiError;
+use crate::state::SharedState;
 
 #[derive(OpenApi)]
 #[openapi(info(title = "Cierzo API"), components(schemas(walk::TransportMode)))]
 struct ApiDocument;
 
-fn build_api_router() -> OpenApiRouter {
-    OpenApiRouter::with_openapi(ApiDocument::openapi())
+/// Routes that answer with a `PreparedResponse`. They carry nearly all traffic and have no
+/// layers: the body is already compressed, and the upstream cache enforces the deadline.
+fn build_cached_routes() -> OpenApiRouter<SharedState> {
+    OpenApiRouter::default()
         .routes(routes!(network::get_network))
         .routes(routes!(tram::get_tram_arrivals))
+}
+
+/// Routes that compute each response. No cache may store them.
+fn build_uncached_routes() -> OpenApiRouter<SharedState> {
+    let layers = ServiceBuilder::new()
+        .layer(
+            TraceLayer::new_for_http()
+                .make_span_with(middleware::build_request_span)
+                .on_failure(()),
+        )
+        .layer(SetResponseHeaderLayer::overriding(
+            header::CACHE_CONTROL,
+            HeaderValue::from_static("no-store"),
+        ))
+        .layer(CompressionLayer::new())
+        .layer(CatchPanicLayer::custom(middleware::respond_to_panic))
+        .layer(from_fn(middleware::enforce_timeout));
+    OpenApiRouter::default()
         .routes(routes!(walk::get_walk))
         .routes(routes!(health::get_health))
+        .layer(layers)
+}
+
+fn build_documented_routes() -> OpenApiRouter<SharedState> {
+    OpenApiRouter::with_openapi(ApiDocument::openapi())
+        .merge(build_cached_routes())
+        .merge(build_uncached_routes())
+}
+
+pub fn build_router(state: SharedState) -> Router {
+    let mut router = Router::from(build_documented_routes())
+        .fallback(async || ApiError::RouteNotFound)
+        .method_not_allowed_fallback(async || ApiError::MethodNotAllowed);
+    let origins = &state.config.allowed_origins;
+    if !origins.is_empty() {
+        router = router.layer(middleware::build_cors_layer(origins.clone()));
+    }
+    router.with_state(state)
 }
 
 pub fn build_openapi() -> utoipa::openapi::OpenApi {
-    let mut document = build_api_router().into_openapi();
+    let mut document = build_documented_routes().into_openapi();
     // utoipa emits an empty licence when Cargo.toml names none.
     document.info.license = None;
     document

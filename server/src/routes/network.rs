@@ -1,3 +1,4 @@
+use axum::extract::State;
 use axum::response::Response;
 use serde::Deserialize;
 use utoipa::IntoParams;
@@ -5,6 +6,8 @@ use utoipa::IntoParams;
 use super::extract::ApiQuery;
 use crate::error::{ApiError, ErrorResponse};
 use crate::network::Network;
+use crate::prepared_response::Negotiation;
+use crate::state::SharedState;
 
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
@@ -26,6 +29,14 @@ pub struct NetworkQuery {
         (status = 503, description = "No network has been imported yet", body = ErrorResponse),
     )
 )]
-pub async fn get_network(ApiQuery(_query): ApiQuery<NetworkQuery>) -> Result<Response, ApiError> {
-    Err(ApiError::NetworkUnavailable)
+pub async fn get_network(
+    State(state): State<SharedState>,
+    ApiQuery(query): ApiQuery<NetworkQuery>,
+    negotiation: Negotiation,
+) -> Result<Response, ApiError> {
+    let snapshot = state.network.get_snapshot()?;
+    if query.version.as_ref() == Some(&snapshot.network.version) {
+        return Ok(snapshot.response.respond_not_modified());
+    }
+    Ok(snapshot.response.respond(&negotiation))
 }

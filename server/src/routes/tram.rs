@@ -1,10 +1,14 @@
+use axum::extract::State;
 use axum::response::Response;
 use serde::Deserialize;
 use utoipa::IntoParams;
 
 use super::extract::ApiQuery;
 use crate::error::{ApiError, ErrorResponse};
-use crate::tram::TramArrivals;
+use crate::prepared_response::Negotiation;
+use crate::state::SharedState;
+use crate::tram::{TramArrivals, TramSource};
+use crate::upstream::cache::Source;
 
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
@@ -30,7 +34,26 @@ pub struct TramArrivalsQuery {
     )
 )]
 pub async fn get_tram_arrivals(
-    ApiQuery(_query): ApiQuery<TramArrivalsQuery>,
+    State(state): State<SharedState>,
+    ApiQuery(query): ApiQuery<TramArrivalsQuery>,
+    negotiation: Negotiation,
 ) -> Result<Response, ApiError> {
-    Err(ApiError::NetworkUnavailable)
+    let snapshot = state.network.get_snapshot()?;
+    let Some(stop_id) = query.stop_id else {
+        return Ok(state.tram.get().await?.overview.respond(&negotiation));
+    };
+    snapshot
+        .network
+        .find_tram_stop(&stop_id)
+        .ok_or(ApiError::UnknownId {
+            parameter: "stopId",
+            resource: "tram stop",
+        })?;
+    let responses = state.tram.get().await?;
+    // A stop that a network refresh has just added is absent until the next fetch.
+    let response = responses
+        .by_stop_id
+        .get(&stop_id)
+        .ok_or(ApiError::SourceUnavailable(TramSource::NAME))?;
+    Ok(response.respond(&negotiation))
 }

@@ -1,10 +1,12 @@
-use axum::response::Response;
+use axum::Json;
+use axum::extract::State;
 use serde::Deserialize;
 use utoipa::{IntoParams, ToSchema};
 
 use super::extract::ApiQuery;
 use crate::error::{ApiError, ErrorResponse};
-use crate::walk::Walk;
+use crate::state::SharedState;
+use crate::walk::{Point, Walk};
 
 #[derive(Clone, Copy, Default, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -46,6 +48,47 @@ pub struct WalkQuery {
         (status = 503, description = "No network has been imported yet, or too many searches are queued", body = ErrorResponse),
     )
 )]
-pub async fn get_walk(ApiQuery(_query): ApiQuery<WalkQuery>) -> Result<Response, ApiError> {
-    Err(ApiError::NetworkUnavailable)
+pub async fn get_walk(
+    State(state): State<SharedState>,
+    ApiQuery(query): ApiQuery<WalkQuery>,
+) -> Result<Json<Walk>, ApiError> {
+    let origin = Point {
+        lat: validate_coordinate("fromLat", query.from_lat, 90.0)?,
+        lon: validate_coordinate("fromLon", query.from_lon, 180.0)?,
+    };
+    let destination = find_destination(&state, query.mode, &query.to_stop)?;
+    Ok(Json(state.walk.compute_walk(origin, destination).await?))
+}
+
+/// `NaN` and `inf` deserialise as valid numbers, and both fail the range check.
+fn validate_coordinate(parameter: &str, degrees: f64, limit: f64) -> Result<f64, ApiError> {
+    if (-limit..=limit).contains(&degrees) {
+        Ok(degrees)
+    } else {
+        Err(ApiError::InvalidParameter(format!(
+            "{parameter} must be a number from -{limit} to {limit}"
+        )))
+    }
+}
+
+fn find_destination(state: &SharedState, mode: TransportMode, id: &str) -> Result<Point, ApiError> {
+    let network = &state.network.get_snapshot()?.network;
+    let (resource, position) = match mode {
+        TransportMode::Tram => (
+            "tram platform",
+            network
+                .find_tram_platform(id)
+                .map(|platform| (platform.lat, platform.lon)),
+        ),
+        TransportMode::Bus => (
+            "bus pole",
+            network.find_bus_pole(id).map(|pole| (pole.lat, pole.lon)),
+        ),
+        TransportMode::Bike => ("bike station", None),
+    };
+    let (lat, lon) = position.ok_or(ApiError::UnknownId {
+        parameter: "toStop",
+        resource,
+    })?;
+    Ok(Point { lat, lon })
 }

@@ -1,0 +1,49 @@
+//! The SQLite connection pool and its migrations.
+
+use std::time::Duration;
+
+use anyhow::Context;
+use sqlx::SqlitePool;
+use sqlx::sqlite::{SqliteConnectOptions, SqliteJournalMode, SqlitePoolOptions};
+
+const MAX_CONNECTIONS: u32 = 4;
+const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
+const MIGRATION_RETRY_DELAY: Duration = Duration::from_secs(30);
+
+/// Opens and migrates the database.
+///
+/// Only a malformed `database_url` is an error. Arrivals need no database, so a locked or
+/// read-only file is logged and its migration is retried in the background.
+pub async fn open_database(database_url: &str) -> anyhow::Result<SqlitePool> {
+    let options = database_url
+        .parse::<SqliteConnectOptions>()
+        .context("DATABASE_URL is not a valid SQLite URL")?
+        .create_if_missing(true)
+        .journal_mode(SqliteJournalMode::Wal);
+    let pool = SqlitePoolOptions::new()
+        .max_connections(MAX_CONNECTIONS)
+        .acquire_timeout(ACQUIRE_TIMEOUT)
+        .connect_lazy_with(options);
+    if !try_migrate(&pool).await {
+        tokio::spawn(retry_migration(pool.clone()));
+    }
+    Ok(pool)
+}
+
+async fn try_migrate(pool: &SqlitePool) -> bool {
+    let result = sqlx::migrate!().run(pool).await;
+    result
+        .inspect_err(|error| {
+            tracing::error!("cannot migrate the database at DATABASE_URL: {error}")
+        })
+        .is_ok()
+}
+
+async fn retry_migration(pool: SqlitePool) {
+    loop {
+        tokio::time::sleep(MIGRATION_RETRY_DELAY).await;
+        if try_migrate(&pool).await {
+            return;
+        }
+    }
+}

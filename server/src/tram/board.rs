@@ -1,0 +1,115 @@
+//! Combines the platform reports with the network into the arrivals of every stop.
+
+use std::collections::{BTreeSet, HashMap};
+
+use chrono::{DateTime, TimeDelta, Utc};
+
+use super::EstimateSource;
+use super::destination::DestinationResolver;
+use super::reconstruction::{PlatformObservation, Tram, reconstruct_arrivals};
+use crate::network::{TramDirection, TramPlatform, TramStop};
+use crate::upstream::UpstreamError;
+use crate::upstream::tram::PlatformReport;
+
+/// Limits projected arrivals only; a live one is always listed.
+const PROJECTION_HORIZON: TimeDelta = TimeDelta::minutes(30);
+
+pub struct StopBoard {
+    pub stop_id: String,
+    /// Both directions, ordered by `eta`.
+    pub trams: Vec<(TramDirection, Tram)>,
+    pub notices: BTreeSet<String>,
+}
+
+pub fn build_boards(
+    stops: &[TramStop],
+    reports: &HashMap<String, PlatformReport>,
+    now: DateTime<Utc>,
+) -> Result<Vec<StopBoard>, UpstreamError> {
+    let mut trams_by_platform = HashMap::new();
+    for direction in [TramDirection::A, TramDirection::B] {
+        let platforms = list_platforms(stops, direction);
+        let arrivals = reconstruct_arrivals(observe_platforms(&platforms, reports), now);
+        trams_by_platform.extend(
+            platforms
+                .iter()
+                .map(|platform| (direction, &platform.id))
+                .zip(arrivals),
+        );
+    }
+
+    // A truncated or unparsable list must not read as "no trams expected".
+    let reported_count = trams_by_platform
+        .keys()
+        .filter(|(_, id)| reports.contains_key(*id))
+        .count();
+    let platform_count = trams_by_platform.len();
+    if trams_by_platform.values().all(Vec::is_empty) && reported_count * 2 <= platform_count {
+        return Err(UpstreamError::InvalidData(format!(
+            "the list has no arrival and only {reported_count} of {platform_count} platforms"
+        )));
+    }
+
+    let boards = stops.iter().map(|stop| {
+        let mut board = StopBoard {
+            stop_id: stop.id.clone(),
+            trams: Vec::new(),
+            notices: BTreeSet::new(),
+        };
+        for platform in &stop.platforms {
+            let trams = trams_by_platform
+                .remove(&(platform.direction, &platform.id))
+                .into_iter()
+                .flatten();
+            let listed_trams = trams.filter(|tram| {
+                tram.source == EstimateSource::Live || tram.eta <= now + PROJECTION_HORIZON
+            });
+            board
+                .trams
+                .extend(listed_trams.map(|tram| (platform.direction, tram)));
+            if let Some(report) = reports.get(&platform.id) {
+                board.notices.extend(report.notices.iter().cloned());
+            }
+        }
+        board.trams.sort_by_key(|(_, tram)| tram.eta);
+        board
+    });
+    Ok(boards.collect())
+}
+
+/// Returns the platforms of `direction` in travel order.
+fn list_platforms(stops: &[TramStop], direction: TramDirection) -> Vec<&TramPlatform> {
+    let mut platforms: Vec<_> = stops
+        .iter()
+        .flat_map(|stop| &stop.platforms)
+        .filter(|platform| platform.direction == direction)
+        .collect();
+    if direction == TramDirection::B {
+        platforms.reverse();
+    }
+    platforms
+}
+
+fn observe_platforms(
+    platforms: &[&TramPlatform],
+    reports: &HashMap<String, PlatformReport>,
+) -> Vec<PlatformObservation> {
+    let resolver = DestinationResolver::new(platforms);
+    let observations = platforms.iter().enumerate().map(|(index, platform)| {
+        let arrivals = reports
+            .get(&platform.id)
+            .into_iter()
+            .flat_map(|report| &report.arrivals);
+        let trams = arrivals.map(|arrival| Tram {
+            eta: arrival.eta,
+            destination: resolver.resolve(&arrival.destination, index),
+            units: arrival.units,
+            source: EstimateSource::Live,
+        });
+        PlatformObservation {
+            running_time: TimeDelta::seconds(platform.running_time_s.into()),
+            trams: trams.collect(),
+        }
+    });
+    observations.collect()
+}

@@ -1,0 +1,183 @@
+//! A read-through cache of one upstream resource.
+
+use std::sync::Arc;
+use std::time::Duration;
+
+use anyhow::Context;
+use arc_swap::ArcSwapOption;
+use chrono::{DateTime, TimeDelta, Utc};
+use tokio::sync::Mutex;
+
+use super::UpstreamError;
+use crate::clock::SharedClock;
+use crate::error::ApiError;
+
+/// An upstream resource and the responses derived from it.
+pub trait Source: Send + Sync + 'static {
+    type Data: Send + Sync;
+    /// What handlers read; usually one or more `PreparedResponse`.
+    type Output: Send + Sync;
+
+    /// Identifies the source in logs, errors and `/health`.
+    const NAME: &'static str;
+    /// How long a successful fetch is reused.
+    const TTL: TimeDelta;
+    /// How long a failure is reused, so that riders do not multiply the load on a failing source.
+    const FAILURE_TTL: TimeDelta;
+    /// Covers all of `fetch`. The default leaves time to answer within 7 s; the app waits 8 s.
+    const DEADLINE: Duration = Duration::from_millis(6_500);
+
+    /// `previous` is the last valid data, for a source that merges partial responses into it.
+    fn fetch(
+        &self,
+        previous: Option<&Self::Data>,
+    ) -> impl Future<Output = Result<Self::Data, UpstreamError>> + Send;
+
+    /// Runs once after each fetch, with the last valid data if that fetch failed.
+    fn render(&self, snapshot: &Snapshot<Self::Data>) -> anyhow::Result<Self::Output>;
+}
+
+/// The last valid data of a source.
+pub struct Snapshot<Data> {
+    pub data: Arc<Data>,
+    /// When `data` was received. A later failure does not change it.
+    pub fetched_at: DateTime<Utc>,
+    pub has_source_error: bool,
+}
+
+/// The outcome of the requests to a source so far.
+#[derive(Clone, Copy, Default)]
+pub struct SourceStatus {
+    /// Time of the last success.
+    pub fetched_at: Option<DateTime<Utc>>,
+    /// The latest request failed.
+    pub is_failing: bool,
+}
+
+struct Entry<S: Source> {
+    checked_at: DateTime<Utc>,
+    is_failure: bool,
+    /// `None` until the first success.
+    value: Option<(Snapshot<S::Data>, Arc<S::Output>)>,
+}
+
+impl<S: Source> Entry<S> {
+    /// An entry from the future has expired, so a clock correction cannot extend its life.
+    fn is_current(&self, now: DateTime<Utc>) -> bool {
+        let ttl = if self.is_failure {
+            S::FAILURE_TTL
+        } else {
+            S::TTL
+        };
+        (TimeDelta::zero()..ttl).contains(&(now - self.checked_at))
+    }
+
+    fn get_output(&self) -> Result<Arc<S::Output>, ApiError> {
+        let (_, output) = self
+            .value
+            .as_ref()
+            .ok_or(ApiError::SourceUnavailable(S::NAME))?;
+        Ok(output.clone())
+    }
+}
+
+/// Makes at most one request per TTL, however many riders ask, and none while nobody does.
+pub struct UpstreamCache<S: Source> {
+    source: S,
+    clock: SharedClock,
+    entry: ArcSwapOption<Entry<S>>,
+    /// Held for the duration of a fetch. Reading a current entry does not take it.
+    fetch_lock: Arc<Mutex<()>>,
+}
+
+impl<S: Source> UpstreamCache<S> {
+    pub fn new(source: S, clock: SharedClock) -> Arc<Self> {
+        Arc::new(Self {
+            source,
+            clock,
+            entry: ArcSwapOption::empty(),
+            fetch_lock: Arc::default(),
+        })
+    }
+
+    /// Returns the output for current data, or for the last valid data if the source fails.
+    pub async fn get(self: &Arc<Self>) -> Result<Arc<S::Output>, ApiError> {
+        if let Some(result) = self.read_current_entry() {
+            return result;
+        }
+        let fetch_guard = self.fetch_lock.clone().lock_owned().await;
+        if let Some(result) = self.read_current_entry() {
+            return result;
+        }
+        // A separate task, so that the fetch completes for the other riders if this one disconnects.
+        let cache = self.clone();
+        let task = tokio::spawn(async move {
+            let _fetch_guard = fetch_guard;
+            cache.refresh_entry().await
+        });
+        task.await.context("upstream fetch panicked")?
+    }
+
+    pub fn get_status(&self) -> SourceStatus {
+        self.entry
+            .load()
+            .as_ref()
+            .map_or_else(SourceStatus::default, |entry| SourceStatus {
+                fetched_at: entry
+                    .value
+                    .as_ref()
+                    .map(|(snapshot, _)| snapshot.fetched_at),
+                is_failing: entry.is_failure,
+            })
+    }
+
+    fn read_current_entry(&self) -> Option<Result<Arc<S::Output>, ApiError>> {
+        let entry = self.entry.load();
+        let current_entry = entry
+            .as_ref()
+            .filter(|entry| entry.is_current(self.clock.now()));
+        current_entry.map(|entry| entry.get_output())
+    }
+
+    async fn refresh_entry(&self) -> Result<Arc<S::Output>, ApiError> {
+        let previous_entry = self.entry.load_full();
+        let previous = previous_entry
+            .as_ref()
+            .and_then(|entry| entry.value.as_ref())
+            .map(|(snapshot, _)| snapshot);
+
+        let fetch = self.source.fetch(previous.map(|snapshot| &*snapshot.data));
+        let result = tokio::time::timeout(S::DEADLINE, fetch)
+            .await
+            .unwrap_or(Err(UpstreamError::Timeout(S::DEADLINE)));
+
+        let checked_at = self.clock.now();
+        let is_failure = result.is_err();
+        let snapshot = match result {
+            Ok(data) => Some(Snapshot {
+                data: Arc::new(data),
+                fetched_at: checked_at,
+                has_source_error: false,
+            }),
+            Err(error) => {
+                tracing::warn!("{} source failed: {:#}", S::NAME, anyhow::Error::new(error));
+                previous.map(|snapshot| Snapshot {
+                    data: snapshot.data.clone(),
+                    fetched_at: snapshot.fetched_at,
+                    has_source_error: true,
+                })
+            }
+        };
+        let output = snapshot
+            .as_ref()
+            .map(|snapshot| self.source.render(snapshot))
+            .transpose()?;
+        let entry = Arc::new(Entry {
+            checked_at,
+            is_failure,
+            value: snapshot.zip(output.map(Arc::new)),
+        });
+        self.entry.store(Some(entry.clone()));
+        entry.get_output()
+    }
+}
