@@ -1,7 +1,5 @@
 import path from 'node:path';
 
-import { concurrently } from 'concurrently';
-
 import { listenOnLoopback } from './listenOnLoopback';
 import { createMockUpstream } from './mock-upstream/createMockUpstream';
 import { loadDataset } from './mock-upstream/dataset';
@@ -35,6 +33,8 @@ async function startDevelopment(): Promise<void> {
   console.log(`Mock upstream: ${mock.url} (${dataset.name} data, scenario ${scenarioName})`);
   console.log(`Browser preview: http://localhost:${appPort}. The first server build takes a few minutes.`);
 
+  // tsx compiles a static import to require(), under which this ES module fails to load RxJS.
+  const { concurrently } = await import('concurrently');
   const { result } = concurrently(
     [
       { name: 'server', command: 'cargo run --manifest-path server/Cargo.toml', env: serverEnvironment },
