@@ -1,4 +1,5 @@
 import type { Coordinates, Position } from '@/domain/geo';
+import type { WalkSample } from '@/domain/walk';
 import type { TransportMode } from '@/types/models';
 
 import type { ApiClient } from './apiClient';
@@ -28,14 +29,9 @@ export interface WalkDestination extends Coordinates {
   id: string;
 }
 
-/** Street distances to one destination from sample points around an origin. */
-export interface WalkSamples {
-  samples: (Coordinates & { distance_m: number })[];
-}
-
 export interface RouteService {
   /** `gridPoint` is already rounded: the exact position is never passed to an implementation. */
-  getWalk(gridPoint: Coordinates, destination: WalkDestination, signal: AbortSignal): Promise<WalkSamples>;
+  getWalkSamples(gridPoint: Coordinates, destination: WalkDestination): Promise<WalkSample[]>;
 }
 
 /** Everything that depends on the device or the network. The entry point provides it. */
@@ -44,4 +40,6 @@ export interface Services {
   route: RouteService;
   location: LocationService;
   connectivity: ConnectivityService;
+  /** Returns a random UUID. */
+  createId: () => string;
 }

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { ModeStack } from '@/components/common/ModeStack';
+
+export default function TramLayout(): ReactElement {
+  return <ModeStack mode="tram" />;
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from './AppText';
+
+interface SectionLabelProps {
+  children: string;
+}
+
+export function SectionLabel({ children }: SectionLabelProps): ReactElement {
+  return (
+    <AppText variant="section" role="heading" style={styles.label}>
+      {children}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { marginTop: 6, marginBottom: -2, marginHorizontal: 4 },
+});

@@ -1,0 +1,31 @@
+import { getCountdowns, type Countdown, type Departure } from './departures';
+import { isStale } from './freshness';
+import { getVerdict, type Verdict } from './verdict';
+import type { Walk } from './walk';
+
+const SHOWN_DEPARTURE_COUNT = 3;
+
+/** The departures of one line in one direction from one stop. */
+export interface DepartureList {
+  departures: readonly Departure[];
+  fetchedAtMs: number;
+  /** True when the source lists only the first vehicles, as it does for buses. */
+  isTruncated: boolean;
+}
+
+/** What a card shows about a `DepartureList` at one instant. */
+export interface DepartureSummary {
+  countdowns: Countdown[];
+  verdict: Verdict | null;
+  isStale: boolean;
+}
+
+export function summarizeDepartures(list: DepartureList, walk: Walk | null, nowMs: number): DepartureSummary {
+  const countdowns = getCountdowns(list.departures, nowMs);
+  const isListStale = isStale(list.fetchedAtMs, nowMs);
+  return {
+    countdowns: countdowns.slice(0, SHOWN_DEPARTURE_COUNT),
+    verdict: walk && !isListStale ? getVerdict(countdowns, walk, list.isTruncated) : null,
+    isStale: isListStale,
+  };
+}

@@ -1,0 +1,44 @@
+import { useQueries, type UseQueryOptions } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+
+import { estimateWalk, needsStreetRoute, roundToGrid, type Walk, type WalkSample } from '@/domain/walk';
+import { useServices } from '@/providers/ServicesContext';
+import type { WalkDestination } from '@/services/types';
+import { useDeviceStore } from '@/stores/deviceStore';
+import { useSettingsStore } from '@/stores/settingsStore';
+import { DAY_MS } from '@/utils/duration';
+
+/** Streets rarely change, so the walks from home and work cost no request and work offline. */
+const ROUTE_LIFETIME_MS = 30 * DAY_MS;
+const MAX_STORED_ROUTE_COUNT = 100;
+
+/**
+ * The walk to each destination: approximate at once, then along streets when the route arrives.
+ * An element is null when no walk applies. `destinations` must be distinct.
+ */
+export function useWalks(destinations: readonly WalkDestination[]): (Walk | null)[] {
+  const { route } = useServices();
+  const isFocused = useIsFocused();
+  const position = useDeviceStore((device) => device.position);
+  const pace = useSettingsStore((settings) => settings.walkingPace);
+  const isStreetRoutingEnabled = useSettingsStore((settings) => settings.isStreetRoutingEnabled);
+
+  const createQueries = (): UseQueryOptions<WalkSample[]>[] => {
+    if (!position || !isStreetRoutingEnabled) return [];
+    const gridPoint = roundToGrid(position);
+    return destinations.map((destination) => ({
+      // The destination's coordinates are part of the key because a pole can be moved.
+      queryKey: ['walk', gridPoint, destination.mode, destination.id, destination.lat, destination.lon],
+      queryFn: () => route.getWalkSamples(gridPoint, destination),
+      enabled: isFocused && needsStreetRoute(position, destination),
+      staleTime: ROUTE_LIFETIME_MS,
+      meta: { maxStoredCount: MAX_STORED_ROUTE_COUNT },
+    }));
+  };
+  const results = useQueries({ queries: createQueries() });
+
+  return destinations.map(
+    (destination, index) =>
+      position && estimateWalk({ position, destination, samples: results[index]?.data ?? [], pace }),
+  );
+}

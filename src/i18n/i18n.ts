@@ -1,0 +1,50 @@
+import { createInstance, type i18n } from 'i18next';
+
+import * as common from './messages/common';
+import * as departures from './messages/departures';
+import * as location from './messages/location';
+import * as tram from './messages/tram';
+import * as welcome from './messages/welcome';
+
+export type Language = 'en' | 'es';
+
+/** Each module types its Spanish as `typeof en`, so a missing translation fails the type check. */
+const MESSAGE_MODULES = { common, departures, location, tram, welcome };
+
+type Messages = { [Name in keyof typeof MESSAGE_MODULES]: (typeof MESSAGE_MODULES)[Name]['en'] };
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: Messages };
+  }
+}
+
+function createI18n(language: Language): i18n {
+  const translation = Object.fromEntries(
+    Object.entries(MESSAGE_MODULES).map(([name, messages]) => [name, messages[language]]),
+  );
+  const instance = createInstance();
+  void instance.init({
+    lng: language,
+    resources: { [language]: { translation } },
+    initAsync: false,
+    // React renders text, not HTML.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}
+
+const instances: Partial<Record<Language, i18n>> = {};
+
+export function getI18n(language: Language): i18n {
+  instances[language] ??= createI18n(language);
+  return instances[language];
+}
+
+/** Speakers of Spain's other languages (Aragonese, Catalan, Basque, Galician) also read Spanish. */
+const SPANISH_LOCALE_PATTERN = /^(es|an|ca|eu|gl)\b/;
+const systemLanguage = SPANISH_LOCALE_PATTERN.test(Intl.DateTimeFormat().resolvedOptions().locale) ? 'es' : 'en';
+
+export function resolveLanguage(setting: Language | 'system'): Language {
+  return setting === 'system' ? systemLanguage : setting;
+}

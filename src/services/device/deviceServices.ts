@@ -1,0 +1,20 @@
+import { randomUUID } from 'expo-crypto';
+
+import { createApiClient } from '../apiClient';
+import { createRouteService } from '../routeService';
+import type { Services } from '../types';
+import { connectivityService } from './connectivityService';
+import { locationService } from './locationService';
+
+const baseUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!baseUrl) throw new Error('EXPO_PUBLIC_API_URL is not set: it must be the base URL of the Cierzo server');
+
+const api = createApiClient({ baseUrl });
+
+export const deviceServices: Services = {
+  api,
+  route: createRouteService(api),
+  location: locationService,
+  connectivity: connectivityService,
+  createId: randomUUID,
+};
