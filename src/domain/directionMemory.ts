@@ -21,6 +21,8 @@ export function incrementDirectionUsage(
   history: readonly DirectionUsage[],
   pick: Omit<DirectionUsage, 'count'>,
 ): DirectionUsage[] {
-  const previous = history.find(({ stopId, direction }) => stopId === pick.stopId && direction === pick.direction);
+  const previous = history.find(
+    ({ stopId, direction }) => stopId === pick.stopId && direction === pick.direction,
+  );
   return [...history.filter((usage) => usage !== previous), { ...pick, count: (previous?.count ?? 0) + 1 }];
 }

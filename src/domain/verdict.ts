@@ -32,7 +32,9 @@ export function getVerdict(
     return { kind: 'onTime', leaveInMinutes: next.minutes - requiredMinutes };
   }
 
-  const departure = countdowns.find(({ minutes }) => requiredMinutes <= minutes && minutes <= HORIZON_MINUTES);
+  const departure = countdowns.find(
+    ({ minutes }) => requiredMinutes <= minutes && minutes <= HORIZON_MINUTES,
+  );
   if (departure) return { kind: 'later', leaveInMinutes: departure.minutes - requiredMinutes, departure };
 
   return { kind: isListTruncated && last.minutes < HORIZON_MINUTES ? 'unlisted' : 'unreachable' };

@@ -26,7 +26,9 @@ export function useLocationTracking(): void {
 
   useEffect(() => {
     if (!isForeground) return;
-    void location.getPermission().then((locationPermission) => useDeviceStore.setState({ locationPermission }));
+    void location
+      .getPermission()
+      .then((locationPermission) => useDeviceStore.setState({ locationPermission }));
   }, [location, isForeground]);
 
   useEffect(() => {

@@ -23,7 +23,9 @@ export function useNetwork(): Feed<Network> {
     async queryFn({ client }) {
       const cached = client.getQueryData<Network>(NETWORK_QUERY_KEY);
       const result = await api.GET('/static/network', { params: { query: { version: cached?.version } } });
-      return cached && result.response.status === NOT_MODIFIED_STATUS ? cached : getResponseData(result);
+      if (cached && result.response.status === NOT_MODIFIED_STATUS) return cached;
+      // openapi-fetch widens the schema's [lat, lon] tuples to number[].
+      return getResponseData(result) as Network;
     },
     staleTime: REFRESH_INTERVAL_MS,
     refetchInterval: ({ state }) => isForeground && !state.data && FIRST_DOWNLOAD_RETRY_MS,

@@ -6,7 +6,7 @@ import { getNowMs } from '@/stores/clockStore';
 import { recordDirectionPick, useDirectionStore } from '@/stores/directionStore';
 import { setManualDirection, useSelectionStore } from '@/stores/selectionStore';
 import type { TramDirection, TramStop } from '@/types/models';
-import { playLightHaptic } from '@/utils/haptics';
+import { playLightHaptic } from '@/services/haptics';
 
 interface TramRoutes {
   /** The direction just picked, or else the remembered one, comes first. */

@@ -55,7 +55,11 @@ export function formatSpokenVehicle(t: TFunction, { mode, lineCode, destination 
 }
 
 /** "Tram to Mago de Oz in 4 minutes, you make it walking. Leave now. Arrives at 08:34, then 08:39" */
-export function formatSpokenSummary(t: TFunction, subject: DepartureSubject, summary: DepartureSummary): string {
+export function formatSpokenSummary(
+  t: TFunction,
+  subject: DepartureSubject,
+  summary: DepartureSummary,
+): string {
   const { countdowns, verdict, isStale } = summary;
   const [next, ...later] = countdowns;
   if (!next) return `${formatSpokenVehicle(t, subject)}. ${formatEmptySummary(t, subject.mode, isStale)}`;
@@ -63,7 +67,10 @@ export function formatSpokenSummary(t: TFunction, subject: DepartureSubject, sum
   const formatTime = ({ etaMs }: Departure): string => formatClockTime(etaMs);
   const vehicle = formatSpokenVehicle(t, { ...subject, destination: next.destination });
   const sentences = [
-    [`${vehicle} ${formatSpokenCountdown(t, next)}`, verdict && formatVerdict(t, verdict, formatTime).toLowerCase()],
+    [
+      `${vehicle} ${formatSpokenCountdown(t, next)}`,
+      verdict && formatVerdict(t, verdict, formatTime).toLowerCase(),
+    ],
     [verdict && formatVerdictHint(t, verdict, true)],
     [next.isDoubleUnit && t('departures.doubleUnit')],
     [

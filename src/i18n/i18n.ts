@@ -43,7 +43,9 @@ export function getI18n(language: Language): i18n {
 
 /** Speakers of Spain's other languages (Aragonese, Catalan, Basque, Galician) also read Spanish. */
 const SPANISH_LOCALE_PATTERN = /^(es|an|ca|eu|gl)\b/;
-const systemLanguage = SPANISH_LOCALE_PATTERN.test(Intl.DateTimeFormat().resolvedOptions().locale) ? 'es' : 'en';
+const systemLanguage = SPANISH_LOCALE_PATTERN.test(Intl.DateTimeFormat().resolvedOptions().locale)
+  ? 'es'
+  : 'en';
 
 export function resolveLanguage(setting: Language | 'system'): Language {
   return setting === 'system' ? systemLanguage : setting;

@@ -30,7 +30,11 @@ function getServerTimeMs({ headers }: Response): number | null {
   return Number.isNaN(timeMs) ? null : timeMs;
 }
 
-export function createApiClient({ baseUrl, fetch, timeoutMs = DEFAULT_TIMEOUT_MS }: ApiClientOptions): ApiClient {
+export function createApiClient({
+  baseUrl,
+  fetch,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+}: ApiClientOptions): ApiClient {
   const client = createClient<paths>({
     baseUrl,
     // ky's own timeout ends at the headers; the signal also covers the body.

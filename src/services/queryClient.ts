@@ -42,7 +42,9 @@ async function storeQuery(queryClient: QueryClient, query: Query): Promise<void>
     .slice(query.meta.maxStoredCount)
     .filter((candidate) => candidate.getObserversCount() === 0);
   evictedQueries.forEach((evicted) => cache.remove(evicted));
-  await Promise.all(evictedQueries.map(({ queryHash }) => AsyncStorage.removeItem(`${KEY_PREFIX}-${queryHash}`)));
+  await Promise.all(
+    evictedQueries.map(({ queryHash }) => AsyncStorage.removeItem(`${KEY_PREFIX}-${queryHash}`)),
+  );
 }
 
 /** The app works from the network when the cache cannot be read or written. */

@@ -7,7 +7,9 @@ import { createListParser } from './storedFields';
 
 const pinSchema = object({
   id: string().required(),
-  mode: string().oneOf(['tram'] as const).required(),
+  mode: string()
+    .oneOf(['tram'] as const)
+    .required(),
   stopId: string().required(),
   lat: number().required(),
   lon: number().required(),

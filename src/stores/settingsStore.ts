@@ -27,8 +27,8 @@ export const useSettingsStore = createPersistedStore<Settings>({
     language: createValueParser(string().oneOf(LANGUAGE_SETTINGS).required(), 'system'),
     lastTab: createValueParser(string().oneOf(TRANSPORT_MODES).required(), 'tram'),
     walkingPace: createValueParser(string().oneOf(WALKING_PACES).required(), 'normal'),
-    isStreetRoutingEnabled: createValueParser(boolean().required(), true),
-    hasCompletedOnboarding: createValueParser(boolean().required(), false),
+    isStreetRoutingEnabled: createValueParser<boolean>(boolean().required(), true),
+    hasCompletedOnboarding: createValueParser<boolean>(boolean().required(), false),
   },
 });
 

@@ -17,7 +17,9 @@ export interface AppTheme extends MD3Theme {
 }
 
 // Each weight is a font family of its own, so a numeric weight would be synthesised on Android.
-const PAPER_FONTS = configureFonts({ config: { fontFamily: FONTS.medium, fontWeight: 'normal', letterSpacing: 0 } });
+const PAPER_FONTS = configureFonts({
+  config: { fontFamily: FONTS.medium, fontWeight: 'normal', letterSpacing: 0 },
+});
 
 export function createTheme(scheme: ColorScheme, accentName: AccentName): AppTheme {
   const tokens = { ...BASE_COLORS[scheme], ...ACCENT_COLORS[accentName][scheme] };
@@ -45,7 +47,14 @@ export function createTheme(scheme: ColorScheme, accentName: AccentName): AppThe
       outlineVariant: tokens.divider,
       error: tokens.tones.error.text,
       backdrop: 'rgba(12, 17, 23, 0.6)',
-      elevation: { level0: 'transparent', level1: card, level2: card, level3: card, level4: card, level5: card },
+      elevation: {
+        level0: 'transparent',
+        level1: card,
+        level2: card,
+        level3: card,
+        level4: card,
+        level5: card,
+      },
     },
   };
 }

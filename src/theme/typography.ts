@@ -4,7 +4,12 @@ import { Barlow_700Bold } from '@expo-google-fonts/barlow/700Bold';
 import { BarlowSemiCondensed_700Bold } from '@expo-google-fonts/barlow-semi-condensed/700Bold';
 import type { TextStyle } from 'react-native';
 
-export const FONT_ASSETS = { Barlow_500Medium, Barlow_600SemiBold, Barlow_700Bold, BarlowSemiCondensed_700Bold };
+export const FONT_ASSETS = {
+  Barlow_500Medium,
+  Barlow_600SemiBold,
+  Barlow_700Bold,
+  BarlowSemiCondensed_700Bold,
+};
 
 export const FONTS = {
   medium: 'Barlow_500Medium',

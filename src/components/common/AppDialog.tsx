@@ -19,7 +19,14 @@ interface AppDialogProps extends PropsWithChildren {
 }
 
 /** A question with Cancel. `children` are its options, usually `ListRow`s. */
-export function AppDialog({ isVisible, title, message, action, onDismiss, children }: AppDialogProps): ReactElement {
+export function AppDialog({
+  isVisible,
+  title,
+  message,
+  action,
+  onDismiss,
+  children,
+}: AppDialogProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   return (

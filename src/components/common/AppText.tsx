@@ -12,7 +12,11 @@ interface AppTextProps extends TextProps {
 const MUTED_VARIANTS: readonly TextVariant[] = ['secondary', 'caption', 'section', 'mainUnit'];
 
 /** The largest figures are already several times the body size; scaled fully they would not fit. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { mainFigure: 1.15, countFigure: 1.15, mainUnit: 1.3 };
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  mainFigure: 1.15,
+  countFigure: 1.15,
+  mainUnit: 1.3,
+};
 
 export function AppText({ variant = 'body', color, style, ...props }: AppTextProps): ReactElement {
   const colors = useColors();

@@ -15,7 +15,12 @@ interface DepartureHeadingProps {
   isStale?: boolean;
 }
 
-export function DepartureHeading({ lineCode, lineColor, destination, isStale }: DepartureHeadingProps): ReactElement {
+export function DepartureHeading({
+  lineCode,
+  lineColor,
+  destination,
+  isStale,
+}: DepartureHeadingProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   return (
@@ -30,6 +35,12 @@ export function DepartureHeading({ lineCode, lineColor, destination, isStale }: 
 
 const styles = StyleSheet.create({
   // The right margin is the space of the card's direction button.
-  row: { minHeight: TOUCH_TARGET, marginRight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 9 },
+  row: {
+    minHeight: TOUCH_TARGET,
+    marginRight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 9,
+  },
   title: { flex: 1 },
 });

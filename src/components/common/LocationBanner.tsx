@@ -29,7 +29,9 @@ export function LocationBanner({ reason, destination, onChoose }: LocationBanner
       icon={isFar ? 'map-marker-distance' : 'map-marker-radius-outline'}
       title={isFar ? t('location.farTitle') : t('location.approximateTitle')}
       subtitle={isFar ? t('location.farHint') : t('location.approximateHint')}
-      action={<PillButton label={t('location.chooseShort')} aria-label={t('location.choose')} onPress={onChoose} />}
+      action={
+        <PillButton label={t('location.chooseShort')} aria-label={t('location.choose')} onPress={onChoose} />
+      }
     />
   );
 }

@@ -39,7 +39,11 @@ export function MinutesFigure({ countdown, size, isStale }: MinutesFigureProps):
     ) : (
       <View style={styles.row}>
         {isProjected && (
-          <AppText variant={size === 'main' ? 'clockTime' : 'rowTitle'} color={staleColor} style={styles.tilde}>
+          <AppText
+            variant={size === 'main' ? 'clockTime' : 'rowTitle'}
+            color={staleColor}
+            style={styles.tilde}
+          >
             ~
           </AppText>
         )}

@@ -18,7 +18,11 @@ export function ModeHeader({ mode, actionCount = 1 }: ModeHeaderProps): ReactEle
   const status = useLocationStatus();
   return (
     <TabHeader
-      chip={status === 'precise' ? null : { icon: LOCATION_STATUS_ICONS[status], label: t(`location.status.${status}`) }}
+      chip={
+        status === 'precise'
+          ? null
+          : { icon: LOCATION_STATUS_ICONS[status], label: t(`location.status.${status}`) }
+      }
       title={t(`common.modes.${mode}`)}
       subtitle={{ text: t(`common.modeSubtitles.${mode}`) }}
       actionCount={actionCount}

@@ -11,5 +11,7 @@ export function NetworkPlaceholder(): ReactElement {
   const { t } = useTranslation();
   const { problem, refresh } = useNetwork();
   if (!problem) return <SummarySkeleton />;
-  return <FeedErrorState problem={problem} message={t(`common.networkUnavailable.${problem}`)} onRetry={refresh} />;
+  return (
+    <FeedErrorState problem={problem} message={t(`common.networkUnavailable.${problem}`)} onRetry={refresh} />
+  );
 }

@@ -1,5 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  View,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { ACCENT_COLORS, WHITE } from '@/theme/colors';
 import { BUTTON_HEIGHT, CARD_GAP } from '@/theme/layout';
@@ -17,7 +24,13 @@ interface PillButtonProps extends Omit<PressableProps, 'children' | 'style'> {
 }
 
 /** Unlike Paper's button, its label wraps at large text sizes. */
-export function PillButton({ label, icon, variant = 'outlined', style, ...props }: PillButtonProps): ReactElement {
+export function PillButton({
+  label,
+  icon,
+  variant = 'outlined',
+  style,
+  ...props
+}: PillButtonProps): ReactElement {
   const colors = useColors();
   const { color, ...surface } = {
     filled: { color: colors.inverseText, backgroundColor: colors.accent },

@@ -15,7 +15,12 @@ export function RouteRail({ color, isFirst, isLast, isMarked }: RouteRailProps):
   const colors = useColors();
   return (
     <View style={styles.container}>
-      <View style={[styles.rail, { top: isFirst ? '50%' : 0, bottom: isLast ? '50%' : 0, backgroundColor: color }]} />
+      <View
+        style={[
+          styles.rail,
+          { top: isFirst ? '50%' : 0, bottom: isLast ? '50%' : 0, backgroundColor: color },
+        ]}
+      />
       <View style={[styles.stop, { borderColor: color, backgroundColor: isMarked ? color : colors.card }]} />
     </View>
   );

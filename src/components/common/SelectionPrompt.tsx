@@ -37,7 +37,11 @@ export function SelectionPrompt({ mode, status, onChoose }: SelectionPromptProps
       >
         <PillButton variant="filled" label={t('location.choose')} onPress={onChoose} />
         {isUnknown && hasPosition && (
-          <PillButton variant="text" label={t('location.showNearest')} onPress={() => setManualId(mode, null)} />
+          <PillButton
+            variant="text"
+            label={t('location.showNearest')}
+            onPress={() => setManualId(mode, null)}
+          />
         )}
         {!isUnknown && !hasPosition && (
           <PillButton

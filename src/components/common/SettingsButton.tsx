@@ -7,5 +7,11 @@ import { IconButton } from './IconButton';
 export function SettingsButton(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  return <IconButton icon="cog-outline" label={t('common.settings')} onPress={() => router.navigate('/settings')} />;
+  return (
+    <IconButton
+      icon="cog-outline"
+      label={t('common.settings')}
+      onPress={() => router.navigate('/settings')}
+    />
+  );
 }

@@ -24,7 +24,13 @@ export function ShortcutList({ mode }: ShortcutListProps): ReactElement | null {
       <SectionLabel>{t('common.recent')}</SectionLabel>
       <ListCard>
         {recents.map((recent) => (
-          <ListRow key={recent.id} icon="history" title={recent.name} hasChevron onPress={() => openItem(recent)} />
+          <ListRow
+            key={recent.id}
+            icon="history"
+            title={recent.name}
+            hasChevron
+            onPress={() => openItem(recent)}
+          />
         ))}
       </ListCard>
     </>

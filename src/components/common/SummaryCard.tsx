@@ -27,7 +27,15 @@ export function SummaryCard({ children, footer, notchColor }: SummaryCardProps):
           {footer}
           <View style={styles.perforation}>
             <Svg width="100%" height={2}>
-              <Line x1={0} y1={1} x2="100%" y2={1} stroke={colors.divider} strokeWidth={2} strokeDasharray="6 4" />
+              <Line
+                x1={0}
+                y1={1}
+                x2="100%"
+                y2={1}
+                stroke={colors.divider}
+                strokeWidth={2}
+                strokeDasharray="6 4"
+              />
             </Svg>
           </View>
           <View style={[notchStyle, styles.leftNotch]} />

@@ -62,6 +62,11 @@ const styles = StyleSheet.create({
   overscroll: { position: 'absolute', top: 0, left: 0, right: 0, height: '50%' },
   scrollContent: { flexGrow: 1 },
   header: { paddingHorizontal: SCREEN_MARGIN + 4, paddingBottom: HEADER_OVERLAP + 13 },
-  cards: { marginTop: -HEADER_OVERLAP, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN, gap: CARD_GAP },
+  cards: {
+    marginTop: -HEADER_OVERLAP,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: SCREEN_MARGIN,
+    gap: CARD_GAP,
+  },
   actions: { position: 'absolute', top: 0, right: 10, flexDirection: 'row' },
 });

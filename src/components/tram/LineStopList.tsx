@@ -48,7 +48,10 @@ export function LineStopList({ stops }: LineStopListProps): ReactElement {
   const scrollToRow = ({ nativeEvent }: LayoutChangeEvent): void => {
     if (hasScrolled.current) return;
     hasScrolled.current = true;
-    scrollView.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - SCROLL_CONTEXT_HEIGHT), animated: false });
+    scrollView.current?.scrollTo({
+      y: Math.max(0, nativeEvent.layout.y - SCROLL_CONTEXT_HEIGHT),
+      animated: false,
+    });
   };
 
   return (

@@ -33,7 +33,8 @@ export function LineStopRow(props: LineStopRowProps): ReactElement {
   const colors = useColors();
   const columns = useClockSelector((nowMs) =>
     TRAM_DIRECTIONS.map((direction) => {
-      const summary = arrivals && summarizeDepartures(getTramDepartures(arrivals, stop.id, direction), null, nowMs);
+      const summary =
+        arrivals && summarizeDepartures(getTramDepartures(arrivals, stop.id, direction), null, nowMs);
       return { direction, next: summary?.countdowns[0], isStale: summary?.isStale ?? false };
     }),
   );
@@ -41,7 +42,11 @@ export function LineStopRow(props: LineStopRowProps): ReactElement {
   const otherPlatform = stop.platforms.find(({ name }) => name !== stop.name);
   const spokenArrivals = columns.flatMap(({ next }) => {
     if (!next) return [];
-    const vehicle = formatSpokenVehicle(t, { mode: 'tram', lineCode: TRAM_LINE_CODE, destination: next.destination });
+    const vehicle = formatSpokenVehicle(t, {
+      mode: 'tram',
+      lineCode: TRAM_LINE_CODE,
+      destination: next.destination,
+    });
     return `${vehicle} ${formatSpokenCountdown(t, next)}`;
   });
 

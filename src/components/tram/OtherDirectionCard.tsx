@@ -11,7 +11,12 @@ import { summarizeDepartures, type DepartureList } from '@/domain/departureSumma
 import { TRAM_LINE_CODE, type TramRoute } from '@/domain/tramLine';
 import type { Walk } from '@/domain/walk';
 import { useClockSelector } from '@/hooks/useClockSelector';
-import { formatDepartureTime, formatEmptySummary, formatSpokenSummary, formatVerdict } from '@/i18n/formatDepartures';
+import {
+  formatDepartureTime,
+  formatEmptySummary,
+  formatSpokenSummary,
+  formatVerdict,
+} from '@/i18n/formatDepartures';
 import { formatWalkTime } from '@/i18n/formatWalk';
 import { CARD_PADDING } from '@/theme/layout';
 import { useColors } from '@/theme/theme';

@@ -9,8 +9,8 @@ import { getNowMs } from '@/stores/clockStore';
 import { addPin, removePin, usePinStore } from '@/stores/pinStore';
 import { setManualId } from '@/stores/selectionStore';
 import type { TramStop } from '@/types/models';
-import { playLightHaptic } from '@/utils/haptics';
-import { showToast } from '@/utils/showToast';
+import { playLightHaptic } from '@/services/haptics';
+import { showToast } from '@/services/showToast';
 
 import { PinLabelDialog } from './PinLabelDialog';
 
@@ -31,7 +31,16 @@ export function PinButton({ stop, name }: PinButtonProps): ReactElement {
   const pinStop = (label: PinLabel): void => {
     const { lat, lon } = position ?? stop;
     const createdAt = new Date(getNowMs()).toISOString();
-    addPin({ id: createId(), mode: 'tram', stopId: stop.id, lat, lon, radius_m: PIN_RADIUS_METERS, label, createdAt });
+    addPin({
+      id: createId(),
+      mode: 'tram',
+      stopId: stop.id,
+      lat,
+      lon,
+      radius_m: PIN_RADIUS_METERS,
+      label,
+      createdAt,
+    });
     // With a position, the new pin selects the stop.
     if (position) setManualId('tram', null);
     setIsDialogVisible(false);
@@ -59,7 +68,9 @@ export function PinButton({ stop, name }: PinButtonProps): ReactElement {
       <PinLabelDialog
         isVisible={isDialogVisible}
         title={t('tram.pin.title', { stop: name })}
-        message={t(position ? 'tram.pin.message' : 'tram.pin.messageWithoutLocation', { radius: PIN_RADIUS_METERS })}
+        message={t(position ? 'tram.pin.message' : 'tram.pin.messageWithoutLocation', {
+          radius: PIN_RADIUS_METERS,
+        })}
         onSelect={pinStop}
         onDismiss={() => setIsDialogVisible(false)}
       />

@@ -33,11 +33,19 @@ export function TrackCard({ lanes }: TrackCardProps): ReactElement {
         </AppText>
         <View aria-hidden style={styles.scale}>
           <AppText variant="caption">1 km</AppText>
-          <View style={[styles.scaleBar, { width: 1000 * pointsPerMeter, borderColor: colors.secondaryText }]} />
+          <View
+            style={[styles.scaleBar, { width: 1000 * pointsPerMeter, borderColor: colors.secondaryText }]}
+          />
         </View>
       </View>
       {lanes.map(({ route, list }) => (
-        <TrackLane key={route.direction} route={route} list={list} width={laneWidth} pointsPerMeter={pointsPerMeter} />
+        <TrackLane
+          key={route.direction}
+          route={route}
+          list={list}
+          width={laneWidth}
+          pointsPerMeter={pointsPerMeter}
+        />
       ))}
     </Card>
   );

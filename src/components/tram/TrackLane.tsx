@@ -41,11 +41,13 @@ export function TrackLane({ route, list, width, pointsPerMeter }: TrackLaneProps
   // Offsets are whole points, so the lane renders when a marker moves and not on every tick.
   const markers = useClockSelector((nowMs) =>
     separateMarkers(
-      getTrackTrams(approachPlatforms, list?.departures ?? [], nowMs).map(({ distanceMeters, ...countdown }) => ({
-        countdown,
-        offset: Math.round(distanceMeters * pointsPerMeter),
-        width: getMarkerWidth(countdown),
-      })),
+      getTrackTrams(approachPlatforms, list?.departures ?? [], nowMs).map(
+        ({ distanceMeters, ...countdown }) => ({
+          countdown,
+          offset: Math.round(distanceMeters * pointsPerMeter),
+          width: getMarkerWidth(countdown),
+        }),
+      ),
       stopX,
     ),
   );
@@ -84,7 +86,13 @@ export function TrackLane({ route, list, width, pointsPerMeter }: TrackLaneProps
           strokeWidth={4}
         />
         {markers.map(({ countdown, offset }, index) => (
-          <TramMarker key={index} countdown={countdown} frontX={stopX - offset} y={CENTER_Y} isStale={isListStale} />
+          <TramMarker
+            key={index}
+            countdown={countdown}
+            frontX={stopX - offset}
+            y={CENTER_Y}
+            isStale={isListStale}
+          />
         ))}
       </Svg>
     </View>

@@ -41,7 +41,13 @@ export function TramStopScreen({ stops, stop, reason, onChangeStop }: TramStopSc
       }
       onRefresh={feed.refresh}
     >
-      <TramArrivalCards stopId={stop.id} routes={routes} walks={walks} feed={feed} onPickDirection={pickDirection}>
+      <TramArrivalCards
+        stopId={stop.id}
+        routes={routes}
+        walks={walks}
+        feed={feed}
+        onPickDirection={pickDirection}
+      >
         <LocationBanner reason={reason} destination={platform} onChoose={onChangeStop} />
       </TramArrivalCards>
       <PillButtonRow>

@@ -21,7 +21,9 @@ export function TramTab({ stops }: TramTabProps): ReactElement {
   const openLine = (): void => router.navigate('/tram/line');
 
   if (selection.status === 'selected') {
-    return <TramStopScreen stops={stops} stop={selection.item} reason={selection.reason} onChangeStop={openLine} />;
+    return (
+      <TramStopScreen stops={stops} stop={selection.item} reason={selection.reason} onChangeStop={openLine} />
+    );
   }
   return (
     <TabScreen header={<ModeHeader mode="tram" />}>

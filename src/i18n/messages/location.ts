@@ -62,9 +62,18 @@ export const es: typeof en = {
   farTitle: 'Demasiado lejos para ir andando',
   farHint: 'Cierzo funciona en Zaragoza. Aun así, puedes elegir cualquier parada.',
   prompt: {
-    tram: { title: '¿Dónde te subes?', message: 'Elige una parada para ver los próximos tranvías en los dos sentidos.' },
-    bus: { title: '¿Dónde te subes?', message: 'Busca por número de poste o por calle para ver los próximos autobuses.' },
-    bike: { title: '¿Qué estación?', message: 'Busca por nombre o por número para ver sus bicis y anclajes.' },
+    tram: {
+      title: '¿Dónde te subes?',
+      message: 'Elige una parada para ver los próximos tranvías en los dos sentidos.',
+    },
+    bus: {
+      title: '¿Dónde te subes?',
+      message: 'Busca por número de poste o por calle para ver los próximos autobuses.',
+    },
+    bike: {
+      title: '¿Qué estación?',
+      message: 'Busca por nombre o por número para ver sus bicis y anclajes.',
+    },
   },
   unknown: {
     tram: 'No encontramos esa parada',

@@ -11,7 +11,8 @@ export const en = {
   pin: {
     toggle: 'Always use here',
     title: 'Always use {{stop}} here',
-    message: 'Cierzo will open on this stop whenever you are within {{radius}} m of here. What is this place?',
+    message:
+      'Cierzo will open on this stop whenever you are within {{radius}} m of here. What is this place?',
     messageWithoutLocation:
       'Cierzo will open on this stop whenever you are within {{radius}} m of it. What is this place?',
     added: '{{stop}} is pinned',
@@ -32,7 +33,8 @@ export const es: typeof en = {
   pin: {
     toggle: 'Usar siempre aquí',
     title: 'Usar siempre {{stop}} aquí',
-    message: 'Cierzo se abrirá en esta parada cuando estés a menos de {{radius}} m de aquí. ¿Qué sitio es este?',
+    message:
+      'Cierzo se abrirá en esta parada cuando estés a menos de {{radius}} m de aquí. ¿Qué sitio es este?',
     messageWithoutLocation:
       'Cierzo se abrirá en esta parada cuando estés a menos de {{radius}} m de ella. ¿Qué sitio es este?',
     added: 'Has fijado {{stop}}',

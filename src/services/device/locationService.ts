@@ -38,9 +38,9 @@ export const locationService: LocationService = {
   },
 
   watchPosition(onPosition) {
-    const subscription = Location.watchPositionAsync(WATCH_OPTIONS, (fix) => onPosition(toPosition(fix))).catch(
-      () => null,
-    );
+    const subscription = Location.watchPositionAsync(WATCH_OPTIONS, (fix) =>
+      onPosition(toPosition(fix)),
+    ).catch(() => null);
     return () => void subscription.then((activeSubscription) => activeSubscription?.remove());
   },
 
