@@ -57,8 +57,9 @@ pub struct SourceStatus {
 struct Entry<S: Source> {
     checked_at: DateTime<Utc>,
     is_failure: bool,
-    /// `None` until the first success.
-    value: Option<(Snapshot<S::Data>, Arc<S::Output>)>,
+    /// `None` until the first success, as is `output`.
+    snapshot: Option<Snapshot<S::Data>>,
+    output: Option<Arc<S::Output>>,
 }
 
 impl<S: Source> Entry<S> {
@@ -73,11 +74,9 @@ impl<S: Source> Entry<S> {
     }
 
     fn get_output(&self) -> Result<Arc<S::Output>, ApiError> {
-        let (_, output) = self
-            .value
-            .as_ref()
-            .ok_or(ApiError::SourceUnavailable(S::NAME))?;
-        Ok(output.clone())
+        self.output
+            .clone()
+            .ok_or(ApiError::SourceUnavailable(S::NAME))
     }
 }
 
@@ -123,10 +122,7 @@ impl<S: Source> UpstreamCache<S> {
             .load()
             .as_ref()
             .map_or_else(SourceStatus::default, |entry| SourceStatus {
-                fetched_at: entry
-                    .value
-                    .as_ref()
-                    .map(|(snapshot, _)| snapshot.fetched_at),
+                fetched_at: entry.snapshot.as_ref().map(|snapshot| snapshot.fetched_at),
                 is_failing: entry.is_failure,
             })
     }
@@ -143,8 +139,7 @@ impl<S: Source> UpstreamCache<S> {
         let previous_entry = self.entry.load_full();
         let previous = previous_entry
             .as_ref()
-            .and_then(|entry| entry.value.as_ref())
-            .map(|(snapshot, _)| snapshot);
+            .and_then(|entry| entry.snapshot.as_ref());
 
         let fetch = self.source.fetch(previous.map(|snapshot| &*snapshot.data));
         let result = tokio::time::timeout(S::DEADLINE, fetch)
@@ -175,7 +170,8 @@ impl<S: Source> UpstreamCache<S> {
         let entry = Arc::new(Entry {
             checked_at,
             is_failure,
-            value: snapshot.zip(output.map(Arc::new)),
+            snapshot,
+            output: output.map(Arc::new),
         });
         self.entry.store(Some(entry.clone()));
         entry.get_output()

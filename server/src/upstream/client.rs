@@ -37,7 +37,8 @@ impl UpstreamClient {
         if !response.status().is_success() {
             return Err(UpstreamError::Status(response.status()));
         }
-        let mut body = Vec::new();
+        // Reserved once: growing to the size of a GTFS file leaves the freed steps resident.
+        let mut body = Vec::with_capacity(max_bytes);
         while let Some(chunk) = response
             .chunk()
             .await

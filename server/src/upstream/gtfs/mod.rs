@@ -59,7 +59,7 @@ pub struct Trip {
     pub shape_id: Box<str>,
 }
 
-/// Kept to 16 bytes, because the real feed has 870,000.
+/// Kept to 16 bytes, because the real feed has 870,000 of them.
 pub struct StopTime {
     trip_index: u32,
     sequence: u16,
