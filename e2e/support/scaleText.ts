@@ -1,7 +1,10 @@
 import type { Page } from '@playwright/test';
 
-/** The `maxFontSizeMultiplier` of text with this test id. react-native-web drops the prop itself. */
-const CAPPED_TEXT = { selector: '[data-testid="capped-text"]', maxScale: 1.3 };
+/**
+ * react-native-web drops `maxFontSizeMultiplier`, so the app marks capped text with a test id. A suffix, as in
+ * `capped-text:1.15`, gives the cap.
+ */
+const CAPPED_TEXT = { selector: '[data-testid^="capped-text"]', defaultMaxScale: 1.3 };
 
 /** Emulates the system font scale, which react-native-web does not have. Icons and SVG text keep their size. */
 export async function scaleText(page: Page, fontScale: number) {
@@ -18,7 +21,9 @@ export async function scaleText(page: Page, fontScale: number) {
         });
 
       for (const { element, fontSize, lineHeight } of measurements) {
-        const factor = element.closest(cappedText.selector) ? Math.min(scale, cappedText.maxScale) : scale;
+        const testId = element.closest(cappedText.selector)?.getAttribute('data-testid');
+        const maxScale = testId ? Number(testId.split(':')[1] ?? cappedText.defaultMaxScale) : Infinity;
+        const factor = Math.min(scale, maxScale);
         element.style.fontSize = `${fontSize * factor}px`;
         if (!Number.isNaN(lineHeight)) element.style.lineHeight = `${lineHeight * factor}px`;
       }
