@@ -1,5 +1,8 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
+// One hour behind the city, so that a time formatted in the device's zone fails a test.
+process.env.TZ = 'Atlantic/Canary';
+
 const ESM_PACKAGES = '@shopify/flash-list|supercluster|kdbush|ky';
 
 module.exports = {

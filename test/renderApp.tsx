@@ -64,7 +64,9 @@ async function launchApp(services, { path = '/', link }) {
   useDeviceStore.setState(useDeviceStore.getInitialState());
   focusManager.setFocused(true);
   jest.spyOn(AppState, 'addEventListener').mockImplementation(createSubscriber(listeners.appState));
-  jest.spyOn(Linking, 'addEventListener').mockImplementation(createSubscriber(listeners.url));
+  jest
+    .spyOn(jest.requireMock('expo-linking'), 'addEventListener')
+    .mockImplementation(createSubscriber(listeners.url));
   const wrapper = ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>;
 
   if (link) {

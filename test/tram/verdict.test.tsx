@@ -44,7 +44,7 @@ test('marks a double unit on the card and on the track', async () => {
   await renderArrivals([buildTramArrival('08:36', { units: 2 })]);
   expect(screen.getByText('Double unit')).toBeOnTheScreen();
   expect(screen.getByRole('img', { name: 'To Mago de Oz: in 6 minutes, Double unit' })).toBeOnTheScreen();
-  expect(JSON.stringify(screen.toJSON())).toContain('6 · ×2');
+  expect(screen.root.queryAll(({ props }) => props.content === '6 · ×2')).toHaveLength(1);
 });
 
 test('the track leaves out trams more than 20 minutes away', async () => {
