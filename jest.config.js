@@ -3,7 +3,7 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 // One hour behind the city, so that a time formatted in the device's zone fails a test.
 process.env.TZ = 'Atlantic/Canary';
 
-const ESM_PACKAGES = '@shopify/flash-list|supercluster|kdbush|ky';
+const ESM_PACKAGES = '@shopify/flash-list|supercluster|kdbush|ky|fast-check|pure-rand';
 
 module.exports = {
   // The first render of a file transforms every route, which exceeds the default on a cold cache.

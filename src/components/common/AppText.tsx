@@ -24,7 +24,7 @@ export function AppText({ variant = 'body', color, style, ...props }: AppTextPro
   const maxFontScale = props.maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant];
   return (
     <Text
-      testID={maxFontScale ? 'capped-text' : undefined}
+      testID={maxFontScale ? `capped-text:${maxFontScale}` : undefined}
       {...props}
       maxFontSizeMultiplier={maxFontScale}
       style={[TEXT_STYLES[variant], { color: color ?? defaultColor }, style]}
