@@ -6,7 +6,7 @@ export const DEFAULT_POSITION: Position = { lat: 41.6508, lon: -0.8793, accuracy
 export const POSITION_PRESETS = {
   nearStop: { label: '200 m from Plaza España', position: DEFAULT_POSITION },
   atStop: { label: 'At the stop', position: { lat: 41.6514, lon: -0.8815, accuracyMeters: 10 } },
-  longWalk: { label: 'A long walk away', position: { lat: 41.6453, lon: -0.8602, accuracyMeters: 10 } },
+  longWalk: { label: 'A long walk away', position: { lat: 41.6492, lon: -0.8741, accuracyMeters: 10 } },
   approximate: { label: 'Approximate', position: { ...DEFAULT_POSITION, accuracyMeters: 1500 } },
   farFromCity: { label: 'Far from the city', position: { lat: 42.1401, lon: -0.4089, accuracyMeters: 10 } },
   noFix: { label: 'No fix', position: null },

@@ -15,7 +15,16 @@ defineScreenshots('tram', [
   { name: 'long-walk', path: '/tram', devSettings: { positionPreset: 'longWalk' } },
   { name: 'approximate-location', path: '/tram', devSettings: { positionPreset: 'approximate' } },
   { name: 'far-from-city', path: '/tram', devSettings: { positionPreset: 'farFromCity' } },
-  { name: 'no-fix', path: '/tram', devSettings: { positionPreset: 'noFix' } },
+  {
+    name: 'no-fix',
+    path: '/tram',
+    devSettings: { positionPreset: 'noFix' },
+    interact: (page) =>
+      page
+        .getByText(/^(Choose a stop|Elegir una parada)$/)
+        .first()
+        .waitFor(),
+  },
   { name: 'location-denied', path: '/tram', devSettings: { permission: 'denied' } },
   { name: 'location-blocked', path: '/tram', devSettings: { permission: 'blocked' } },
   { name: 'split-stop', path: '/tram/2401' },

@@ -4,7 +4,7 @@ import { storeDevSettings } from './fixtures';
 
 /** Longer than the app's debounce of requests and its throttle of cache writes. */
 const IDLE_DURATION_MS = 1200;
-const STALE_AGE_MS = 5 * 60_000;
+const STALE_AGE_MS = 3 * 60_000;
 const LIVE_DATA_URL = /\/(tram\/arrivals|bus\/estimates|bike\/stations)/;
 
 /** Waits until the page has started no request for `IDLE_DURATION_MS`. */
@@ -29,7 +29,7 @@ export async function relaunchOffline(page: Page) {
   await page.reload();
 }
 
-/** Relaunches five minutes later, when the cached data is stale and the API does not answer. */
+/** Relaunches three minutes later, when the cached data is stale and the API does not answer. */
 export async function relaunchWithStaleData(page: Page) {
   await page.route(LIVE_DATA_URL, (route) => route.abort());
   await page.clock.setSystemTime(Date.now() + STALE_AGE_MS);
