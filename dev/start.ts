@@ -43,6 +43,8 @@ async function startDevelopment(): Promise<void> {
         command: `expo start dev --dev-client --localhost --port ${appPort}`,
         env: {
           EXPO_OFFLINE: '1',
+          // Otherwise Expo downloads React Native DevTools at start.
+          EXPO_UNSTABLE_HEADLESS: '1',
           EXPO_PUBLIC_API_URL: `http://127.0.0.1:${serverPort}`,
           EXPO_PUBLIC_MOCK_URL: mock.url,
         },
