@@ -55,6 +55,11 @@ module.exports = defineConfig([
     },
   },
   {
+    files: TEST_FILES,
+    // fast-check's documented style is `fc.assert(fc.property(...))`.
+    rules: { 'import/no-named-as-default-member': 'off' },
+  },
+  {
     files: PRODUCTION_FILES,
     rules: {
       'no-console': 'error',

@@ -1,3 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+
 import type { Position } from '@/domain/geo';
 import { createApiClient } from '@/services/apiClient';
 import { createRouteService } from '@/services/routeService';
@@ -51,5 +53,11 @@ export function createStubServices(): Services {
     baseUrl: useDevSettings.getState().apiUrl ?? API_URL,
     fetch: fetchWhenOnline,
   });
-  return { api, route: createRouteService(api), location: stubLocation, connectivity: stubConnectivity };
+  return {
+    api,
+    route: createRouteService(api),
+    location: stubLocation,
+    connectivity: stubConnectivity,
+    createId: randomUUID,
+  };
 }
