@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildDeparture, buildWalk } from '../../test/builders/departures';
 import { getVerdict } from './verdict';

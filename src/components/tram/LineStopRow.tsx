@@ -96,6 +96,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
   },
   names: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
-  columns: { flexDirection: 'row', gap: 8 },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   column: { minWidth: 60, alignItems: 'flex-end' },
 });

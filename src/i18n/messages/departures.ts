@@ -28,7 +28,7 @@ export const en = {
 };
 
 export const es: typeof en = {
-  to: 'A {{destination}}',
+  to: 'Hacia {{destination}}',
   now: 'Ya',
   minuteUnit: 'min',
   then: 'luego {{times}}',

@@ -31,7 +31,7 @@ export const es: typeof en = {
     empty: 'ningún tranvía',
   },
   pin: {
-    toggle: 'Usar siempre aquí',
+    toggle: 'Siempre aquí',
     title: 'Usar siempre {{stop}} aquí',
     message:
       'Cierzo se abrirá en esta parada cuando estés a menos de {{radius}} m de aquí. ¿Qué sitio es este?',
