@@ -5,8 +5,11 @@ import { createApiClient } from '@/services/apiClient';
 import { createRouteService } from '@/services/routeService';
 import type { ConnectivityService, LocationService, Services, Unsubscribe } from '@/services/types';
 
+import { version } from '../package.json';
 import { useDevPanel, useDevSettings } from './devStore';
+import { StubMapView } from './map/StubMapView';
 import { POSITION_PRESETS } from './positions';
+import { stubWidgetService } from './stubWidgetService';
 
 const API_URL = process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:3000';
 
@@ -49,15 +52,17 @@ const fetchWhenOnline: typeof fetch = (...parameters) =>
 
 /** The real API client with a stub for each device service. Call after the settings are restored. */
 export function createStubServices(): Services {
-  const api = createApiClient({
-    baseUrl: useDevSettings.getState().apiUrl ?? API_URL,
-    fetch: fetchWhenOnline,
-  });
+  const apiUrl = useDevSettings.getState().apiUrl ?? API_URL;
+  const api = createApiClient({ baseUrl: apiUrl, fetch: fetchWhenOnline });
   return {
     api,
     route: createRouteService(api),
     location: stubLocation,
     connectivity: stubConnectivity,
+    MapView: StubMapView,
+    widgets: stubWidgetService,
+    apiUrl,
+    appVersion: version,
     createId: randomUUID,
   };
 }

@@ -11,9 +11,12 @@ import { useDeviceStore } from '@/stores/deviceStore';
 
 import { toInstantMs } from './builders/time';
 import { createFakeConnectivity, createFakeLocation } from './fakes/fakeDevice';
+import { FakeMapView } from './fakes/FakeMapView';
 import { createFakeRouteService } from './fakes/fakeRouteService';
 import { createFakeServer } from './fakes/fakeServer';
+import { createFakeWidgetService } from './fakes/fakeWidgetService';
 
+const API_URL = 'http://127.0.0.1';
 const ROUTES_DIRECTORY = './src/app';
 
 const listeners = { appState: new Set(), url: new Set() };
@@ -100,10 +103,14 @@ export async function renderApp({
   let idCount = 0;
   const connectivity = createFakeConnectivity();
   const services = {
-    api: createApiClient({ baseUrl: 'http://127.0.0.1', fetch: server.fetch }),
+    api: createApiClient({ baseUrl: API_URL, fetch: server.fetch }),
     route: createFakeRouteService(location.getRecentPosition, walkDistances),
     location,
     connectivity,
+    MapView: FakeMapView,
+    widgets: createFakeWidgetService(),
+    apiUrl: API_URL,
+    appVersion: '1.2.3',
     createId: () => `00000000-0000-4000-8000-${String((idCount += 1)).padStart(12, '0')}`,
     ...serviceOverrides,
   };

@@ -4,6 +4,7 @@ pub mod clock;
 pub mod config;
 pub mod database;
 pub mod error;
+pub mod feedback;
 pub mod network;
 pub mod prepared_response;
 pub mod routes;

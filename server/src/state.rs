@@ -8,6 +8,7 @@ use sqlx::SqlitePool;
 use crate::clock::SharedClock;
 use crate::config::Config;
 use crate::database::open_database;
+use crate::feedback::FeedbackService;
 use crate::network::NetworkStore;
 use crate::tram::TramSource;
 use crate::upstream::cache::UpstreamCache;
@@ -19,6 +20,7 @@ pub struct AppState {
     pub config: Config,
     pub clock: SharedClock,
     pub database: SqlitePool,
+    pub feedback: FeedbackService,
     pub network: Arc<NetworkStore>,
     pub tram: Arc<UpstreamCache<TramSource>>,
     pub walk: WalkService,
@@ -47,10 +49,12 @@ impl AppState {
 
         let tram_source = TramSource::new(city_api, network.clone(), clock.clone());
         let tram = UpstreamCache::new(tram_source, clock.clone());
+        let feedback = FeedbackService::new(database.clone(), clock.clone());
         Ok(Arc::new(Self {
             config,
             clock,
             database,
+            feedback,
             network,
             tram,
             walk,

@@ -1,15 +1,37 @@
 import { createInstance, type i18n } from 'i18next';
 
+import * as bike from './messages/bike';
+import * as bus from './messages/bus';
 import * as common from './messages/common';
 import * as departures from './messages/departures';
+import * as feedback from './messages/feedback';
 import * as location from './messages/location';
+import * as map from './messages/map';
+import * as search from './messages/search';
+import * as settings from './messages/settings';
+import * as timetable from './messages/timetable';
 import * as tram from './messages/tram';
 import * as welcome from './messages/welcome';
+import * as widgets from './messages/widgets';
 
 export type Language = 'en' | 'es';
 
 /** Each module types its Spanish as `typeof en`, so a missing translation fails the type check. */
-const MESSAGE_MODULES = { common, departures, location, tram, welcome };
+const MESSAGE_MODULES = {
+  bike,
+  bus,
+  common,
+  departures,
+  feedback,
+  location,
+  map,
+  search,
+  settings,
+  timetable,
+  tram,
+  welcome,
+  widgets,
+};
 
 type Messages = { [Name in keyof typeof MESSAGE_MODULES]: (typeof MESSAGE_MODULES)[Name]['en'] };
 

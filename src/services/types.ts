@@ -1,8 +1,12 @@
+import type { ComponentType } from 'react';
+
 import type { Coordinates, Position } from '@/domain/geo';
 import type { WalkSample } from '@/domain/walk';
 import type { TransportMode } from '@/types/models';
 
 import type { ApiClient } from './apiClient';
+import type { MapViewProps } from './mapTypes';
+import type { WidgetService } from './widgetTypes';
 
 export type Unsubscribe = () => void;
 
@@ -40,6 +44,11 @@ export interface Services {
   route: RouteService;
   location: LocationService;
   connectivity: ConnectivityService;
+  MapView: ComponentType<MapViewProps>;
+  widgets: WidgetService;
+  /** The base URL of `api`, for widgets that make their own requests. */
+  apiUrl: string;
+  appVersion: string;
   /** Returns a random UUID. */
   createId: () => string;
 }

@@ -16,6 +16,7 @@ export interface Shortcut {
 }
 
 interface ShortcutState {
+  favorites: Shortcut[];
   /** Newest first. */
   recents: Shortcut[];
 }
@@ -31,7 +32,7 @@ const parseShortcuts = createListParser(
 export const useShortcutStore = createPersistedStore<ShortcutState>({
   name: 'shortcuts',
   version: 1,
-  fields: { recents: parseShortcuts },
+  fields: { favorites: parseShortcuts, recents: parseShortcuts },
 });
 
 export function addRecent(shortcut: Shortcut): void {
@@ -40,4 +41,25 @@ export function addRecent(shortcut: Shortcut): void {
     const sameMode = recents.filter(({ mode, id }) => mode === shortcut.mode && id !== shortcut.id);
     return { recents: [shortcut, ...sameMode.slice(0, MAX_RECENTS_PER_MODE - 1), ...otherModes] };
   });
+}
+
+export function isSameItem(first: Omit<Shortcut, 'name'>, second: Omit<Shortcut, 'name'>): boolean {
+  return first.mode === second.mode && first.id === second.id;
+}
+
+export function toggleFavorite(shortcut: Shortcut): void {
+  useShortcutStore.setState(({ favorites }) => {
+    const others = favorites.filter((favorite) => !isSameItem(favorite, shortcut));
+    return { favorites: others.length < favorites.length ? others : [...favorites, shortcut] };
+  });
+}
+
+/** The favourites of one mode, then its recent picks that are not favourites. */
+export function getShortcuts({ favorites, recents }: ShortcutState, mode: TransportMode): ShortcutState {
+  return {
+    favorites: favorites.filter((favorite) => favorite.mode === mode),
+    recents: recents.filter(
+      (recent) => recent.mode === mode && !favorites.some((favorite) => isSameItem(favorite, recent)),
+    ),
+  };
 }

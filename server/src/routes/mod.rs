@@ -1,6 +1,7 @@
 //! The router and its OpenAPI document.
 
 mod extract;
+mod feedback;
 mod health;
 mod middleware;
 mod network;
@@ -52,6 +53,7 @@ fn build_uncached_routes() -> OpenApiRouter<SharedState> {
     OpenApiRouter::default()
         .routes(routes!(walk::get_walk))
         .routes(routes!(health::get_health))
+        .merge(feedback::build_routes())
         .layer(layers)
 }
 

@@ -3,6 +3,7 @@
 //! All upstream data is synthetic, except in `capture`.
 
 mod capture;
+mod feedback;
 mod gtfs_import;
 mod http;
 mod network;

@@ -3,8 +3,10 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
 import { WelcomeScreen } from '@/components/welcome/WelcomeScreen';
+import { WidgetSync } from '@/components/widgets/WidgetSync';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { useConnectivityTracking } from '@/hooks/useConnectivityTracking';
+import { useFeedbackSync } from '@/hooks/useFeedbackSync';
 import { useLocationTracking } from '@/hooks/useLocationTracking';
 import { useNetwork } from '@/hooks/useNetwork';
 import { useStorageAlert } from '@/hooks/useStorageAlert';
@@ -19,6 +21,7 @@ export function AppShell(): ReactElement {
   useConnectivityTracking();
   useLocationTracking();
   useStorageAlert();
+  useFeedbackSync();
   // Downloads the stops while the rider reads the welcome screen.
   useNetwork();
 
@@ -26,6 +29,7 @@ export function AppShell(): ReactElement {
     <>
       <StatusBar style="light" />
       {hasCompletedOnboarding ? <Stack screenOptions={{ headerShown: false }} /> : <WelcomeScreen />}
+      {hasCompletedOnboarding && <WidgetSync />}
       <ToastHost />
     </>
   );

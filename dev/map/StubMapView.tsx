@@ -1,0 +1,3 @@
+export function StubMapView(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { WidgetService } from '@/services/widgetTypes';
+
+export const stubWidgetService: WidgetService = { writeSnapshot: async () => undefined };

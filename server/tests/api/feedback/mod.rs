@@ -1,0 +1,1 @@
+//! Feedback from riders and replies from staff.

@@ -1,0 +1,3 @@
+export function NativeMapView(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { WidgetService } from '../widgetTypes';
+
+export const widgetService: WidgetService = { writeSnapshot: async () => undefined };

@@ -1,0 +1,3 @@
+export interface WidgetService {
+  writeSnapshot(json: string): Promise<void>;
+}

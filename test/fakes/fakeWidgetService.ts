@@ -1,0 +1,3 @@
+export function createFakeWidgetService() {
+  return { writeSnapshot: jest.fn(async () => undefined) };
+}
