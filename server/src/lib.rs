@@ -1,5 +1,7 @@
 //! Server of the Cierzo app.
 
+pub mod bike;
+pub mod bus;
 pub mod clock;
 pub mod config;
 pub mod database;
@@ -11,6 +13,7 @@ pub mod routes;
 pub mod server;
 pub mod state;
 pub mod text;
+pub mod timetable;
 pub mod tram;
 pub mod upstream;
 pub mod walk;

@@ -1,10 +1,13 @@
 //! The router and its OpenAPI document.
 
+mod bike;
+mod bus;
 mod extract;
 mod feedback;
 mod health;
 mod middleware;
 mod network;
+mod timetable;
 mod tram;
 mod walk;
 
@@ -33,6 +36,9 @@ fn build_cached_routes() -> OpenApiRouter<SharedState> {
     OpenApiRouter::default()
         .routes(routes!(network::get_network))
         .routes(routes!(tram::get_tram_arrivals))
+        .routes(routes!(bus::get_bus_estimates))
+        .routes(routes!(bike::get_bike_stations))
+        .routes(routes!(timetable::get_timetable))
 }
 
 /// Routes that compute each response. No cache may store them.
