@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppShell } from '@/components/common/AppShell';
 import { LanguageProvider } from '@/providers/LanguageProvider';
@@ -11,13 +12,15 @@ export { CrashScreen as ErrorBoundary } from '@/components/common/CrashScreen';
 export default function RootLayout(): ReactElement {
   return (
     <GestureHandlerRootView>
-      <StartupProvider>
-        <LanguageProvider>
-          <ThemeProvider>
-            <AppShell />
-          </ThemeProvider>
-        </LanguageProvider>
-      </StartupProvider>
+      <SafeAreaProvider>
+        <StartupProvider>
+          <LanguageProvider>
+            <ThemeProvider>
+              <AppShell />
+            </ThemeProvider>
+          </LanguageProvider>
+        </StartupProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

@@ -20,7 +20,14 @@ export interface DepartureSummary {
   isStale: boolean;
 }
 
-export function summarizeDepartures(list: DepartureList, walk: Walk | null, nowMs: number): DepartureSummary {
+/** A null `list`, from a feed that has never answered, is stale and empty. */
+export function summarizeDepartures(
+  list: DepartureList | null,
+  walk: Walk | null,
+  nowMs: number,
+): DepartureSummary {
+  if (!list) return { countdowns: [], verdict: null, isStale: true };
+
   const countdowns = getCountdowns(list.departures, nowMs);
   const isListStale = isStale(list.fetchedAtMs, nowMs);
   return {

@@ -26,3 +26,16 @@ export function formatPastInstant(instantMs: number, nowMs: number): string {
   const clockTime = formatClockTime(instantMs);
   return nowMs - instantMs < 12 * HOUR_MS ? clockTime : `${dayAndMonthFormat.format(instantMs)} ${clockTime}`;
 }
+
+const weekdayFormat = new Intl.DateTimeFormat('en-GB', { timeZone: CITY_TIME_ZONE, weekday: 'short' });
+const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
+/** 0 is Monday. */
+export function getCityWeekday(instantMs: number): number {
+  return WEEKDAY_NAMES.indexOf(weekdayFormat.format(instantMs));
+}
+
+/** "05/10/2026" from "2026-10-05" */
+export function formatDate(isoDate: string): string {
+  return isoDate.split('-').reverse().join('/');
+}

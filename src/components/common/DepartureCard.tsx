@@ -1,24 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { summarizeDepartures, type DepartureList } from '@/domain/departureSummary';
+import type { TimetableKey } from '@/domain/timetable';
 import type { Walk } from '@/domain/walk';
 import { useClockSelector } from '@/hooks/useClockSelector';
-import {
-  formatDepartureTime,
-  formatEmptySummary,
-  formatSpokenSummary,
-  type DepartureSubject,
-} from '@/i18n/formatDepartures';
-import { CARD_PADDING } from '@/theme/layout';
+import { useSchedule } from '@/hooks/useSchedule';
+import type { DepartureSubject } from '@/i18n/formatDepartures';
 import { useColors } from '@/theme/theme';
 
-import { AppText } from './AppText';
-import { DepartureFigures } from './DepartureFigures';
-import { DepartureHeading } from './DepartureHeading';
+import { DepartureCardBody } from './DepartureCardBody';
 import { FeedStatusBanner, FeedStatusStrip, type DatedFeed } from './FeedStatus';
-import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { SummaryCard } from './SummaryCard';
 import { VerdictStrip } from './VerdictStrip';
@@ -26,7 +19,9 @@ import { VerdictStrip } from './VerdictStrip';
 interface DepartureCardProps {
   subject: DepartureSubject;
   lineColor: string;
-  list: DepartureList;
+  /** Null when the feed has failed and nothing is cached. */
+  list: DepartureList | null;
+  timetableKey: TimetableKey;
   walk: Walk | null;
   feed: DatedFeed;
   onSwitchDirection?: () => void;
@@ -34,40 +29,18 @@ interface DepartureCardProps {
 
 /** The next tram or bus of one line and direction, with the verdict or the reason why there is none. */
 export function DepartureCard(props: DepartureCardProps): ReactElement {
-  const { subject, lineColor, list, walk, feed, onSwitchDirection } = props;
+  const { subject, lineColor, list, timetableKey, walk, feed, onSwitchDirection } = props;
   const { t } = useTranslation();
   const colors = useColors();
+  const schedule = useSchedule(timetableKey);
   const summary = useClockSelector((nowMs) => summarizeDepartures(list, walk, nowMs));
-  const { countdowns, verdict, isStale } = summary;
-  const [next, ...later] = countdowns;
-  const laterTimes = later.map(formatDepartureTime).join(' · ');
+  const { verdict, isStale } = summary;
   const feedStatus = isStale || feed.problem ? <FeedStatusStrip feed={feed} /> : null;
 
   return (
     <>
       <SummaryCard footer={verdict ? <VerdictStrip verdict={verdict} /> : feedStatus}>
-        <View accessible aria-label={formatSpokenSummary(t, subject, summary)} style={styles.body}>
-          <DepartureHeading
-            lineCode={subject.lineCode}
-            lineColor={lineColor}
-            destination={next?.destination ?? subject.destination}
-            isStale={isStale}
-          />
-          {next ? (
-            <DepartureFigures
-              next={next}
-              caption={laterTimes && t('departures.then', { times: laterTimes })}
-              isStale={isStale}
-            />
-          ) : (
-            <View style={styles.empty}>
-              <Icon name={isStale ? 'clock-alert-outline' : 'sleep'} color={colors.secondaryText} size={40} />
-              <AppText variant="heading" style={styles.emptyText}>
-                {formatEmptySummary(t, subject.mode, isStale)}
-              </AppText>
-            </View>
-          )}
-        </View>
+        <DepartureCardBody subject={subject} lineColor={lineColor} summary={summary} schedule={schedule} />
         {onSwitchDirection && (
           <IconButton
             icon="swap-horizontal"
@@ -84,8 +57,5 @@ export function DepartureCard(props: DepartureCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  body: { paddingHorizontal: CARD_PADDING, paddingTop: 10, paddingBottom: 2 },
   switchButton: { position: 'absolute', top: 10, right: 12 },
-  empty: { minHeight: 112, paddingBottom: 8, flexDirection: 'row', alignItems: 'center', gap: 14 },
-  emptyText: { flex: 1 },
 });

@@ -15,12 +15,13 @@ import { SummarySkeleton } from './SummarySkeleton';
 interface SelectionPromptProps {
   mode: TransportMode;
   status: 'locating' | 'none' | 'unknown';
+  items: readonly { id: string }[];
   /** Opens the mode's list or search. */
   onChoose: () => void;
 }
 
 /** The content of a tab that has no selected item. */
-export function SelectionPrompt({ mode, status, onChoose }: SelectionPromptProps): ReactElement {
+export function SelectionPrompt({ mode, status, items, onChoose }: SelectionPromptProps): ReactElement {
   const { t } = useTranslation();
   const locationStatus = useLocationStatus();
   const { requiresSystemSettings, requestPermission, openSystemSettings } = useLocationRequest();
@@ -51,7 +52,7 @@ export function SelectionPrompt({ mode, status, onChoose }: SelectionPromptProps
           />
         )}
       </EmptyState>
-      <ShortcutList mode={mode} />
+      <ShortcutList mode={mode} items={items} />
     </>
   );
 }

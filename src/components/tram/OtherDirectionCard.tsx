@@ -8,9 +8,11 @@ import { DoubleUnitBadge } from '@/components/common/DoubleUnitBadge';
 import { MinutesFigure } from '@/components/common/MinutesFigure';
 import { VERDICT_STYLES } from '@/components/common/VerdictStrip';
 import { summarizeDepartures, type DepartureList } from '@/domain/departureSummary';
+import type { TimetableKey } from '@/domain/timetable';
 import { TRAM_LINE_CODE, type TramRoute } from '@/domain/tramLine';
 import type { Walk } from '@/domain/walk';
 import { useClockSelector } from '@/hooks/useClockSelector';
+import { useSchedule } from '@/hooks/useSchedule';
 import {
   formatDepartureTime,
   formatEmptySummary,
@@ -23,7 +25,8 @@ import { useColors } from '@/theme/theme';
 
 interface OtherDirectionCardProps {
   route: TramRoute;
-  list: DepartureList;
+  list: DepartureList | null;
+  timetableKey: TimetableKey;
   walk: Walk | null;
   /** True at the stops where each direction has its own name and street. */
   hasOwnPlatformName: boolean;
@@ -31,12 +34,14 @@ interface OtherDirectionCardProps {
 }
 
 export function OtherDirectionCard(props: OtherDirectionCardProps): ReactElement {
-  const { route, list, walk, hasOwnPlatformName, onPress } = props;
+  const { route, list, timetableKey, walk, hasOwnPlatformName, onPress } = props;
   const { t } = useTranslation();
   const colors = useColors();
   const summary = useClockSelector((nowMs) => summarizeDepartures(list, walk, nowMs));
   const { countdowns, verdict, isStale } = summary;
   const [next] = countdowns;
+  const schedule = useSchedule(timetableKey);
+  const fallbackSchedule = next ? null : schedule;
 
   const platformText = hasOwnPlatformName ? t('tram.fromPlatform', { platform: route.platform.name }) : null;
   const subject = { mode: 'tram', lineCode: TRAM_LINE_CODE, destination: route.terminusName } as const;
@@ -48,7 +53,9 @@ export function OtherDirectionCard(props: OtherDirectionCardProps): ReactElement
     <Card>
       <Pressable
         role="button"
-        aria-label={[formatSpokenSummary(t, subject, summary), platformText].filter(Boolean).join('. ')}
+        aria-label={[formatSpokenSummary(t, subject, summary), fallbackSchedule?.spokenText, platformText]
+          .filter(Boolean)
+          .join('. ')}
         accessibilityHint={t('departures.switchDirection')}
         onPress={onPress}
         style={({ pressed }) => [styles.row, pressed && { backgroundColor: colors.highlight }]}
@@ -68,6 +75,7 @@ export function OtherDirectionCard(props: OtherDirectionCardProps): ReactElement
           >
             {detail}
           </AppText>
+          {fallbackSchedule && <AppText variant="secondary">{fallbackSchedule.text}</AppText>}
           {next?.isDoubleUnit && <DoubleUnitBadge />}
         </View>
         {next && <MinutesFigure countdown={next} size="row" isStale={isStale} />}

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { DepartureCard } from '@/components/common/DepartureCard';
-import { FeedErrorState } from '@/components/common/FeedStatus';
 import { Skeleton } from '@/components/common/Skeleton';
 import { SummarySkeleton } from '@/components/common/SummarySkeleton';
 import { getTramDepartures, TRAM_LINE_CODE, type TramRoute } from '@/domain/tramLine';
@@ -13,6 +12,7 @@ import { TRAM_LINE_COLOR } from '@/theme/colors';
 import { CARD_PADDING } from '@/theme/layout';
 import type { TramArrivals, TramDirection } from '@/types/models';
 
+import { NoticeBanner } from './NoticeBanner';
 import { OtherDirectionCard } from './OtherDirectionCard';
 import { TrackCard } from './TrackCard';
 
@@ -28,9 +28,8 @@ interface TramArrivalCardsProps extends PropsWithChildren {
 /** Both directions and the track. `children` are banners, shown under the first card. */
 export function TramArrivalCards(props: TramArrivalCardsProps): ReactElement {
   const { stopId, routes, walks, feed, onPickDirection, children } = props;
-  const { data, problem, refresh } = feed;
-  if (!data && problem) return <FeedErrorState problem={problem} onRetry={refresh} />;
-  if (!data) {
+  const { data, problem } = feed;
+  if (!data && !problem) {
     return (
       <>
         <SummarySkeleton />
@@ -45,7 +44,11 @@ export function TramArrivalCards(props: TramArrivalCardsProps): ReactElement {
     );
   }
 
-  const lanes = routes.map((route) => ({ route, list: getTramDepartures(data, stopId, route.direction) }));
+  const lanes = routes.map((route) => ({
+    route,
+    list: data ? getTramDepartures(data, stopId, route.direction) : null,
+    timetableKey: { mode: 'tram', stopId, lineId: TRAM_LINE_CODE, direction: route.direction } as const,
+  }));
   const [primary, other] = lanes;
   const switchDirection = other && ((): void => onPickDirection(other.route.direction));
   return (
@@ -55,22 +58,25 @@ export function TramArrivalCards(props: TramArrivalCardsProps): ReactElement {
           subject={{ mode: 'tram', lineCode: TRAM_LINE_CODE, destination: primary.route.terminusName }}
           lineColor={TRAM_LINE_COLOR}
           list={primary.list}
+          timetableKey={primary.timetableKey}
           walk={walks[0] ?? null}
           feed={feed}
           onSwitchDirection={switchDirection}
         />
       )}
       {children}
+      <NoticeBanner notices={data?.notices ?? []} />
       {other && (
         <OtherDirectionCard
           route={other.route}
           list={other.list}
+          timetableKey={other.timetableKey}
           walk={walks[1] ?? null}
           hasOwnPlatformName={other.route.platform.name !== primary?.route.platform.name}
           onPress={switchDirection}
         />
       )}
-      <TrackCard lanes={lanes} />
+      {data && <TrackCard lanes={lanes} />}
     </>
   );
 }

@@ -27,7 +27,7 @@ export function TramTab({ stops }: TramTabProps): ReactElement {
   }
   return (
     <TabScreen header={<ModeHeader mode="tram" />}>
-      <SelectionPrompt mode="tram" status={selection.status} onChoose={openLine} />
+      <SelectionPrompt mode="tram" status={selection.status} items={stops} onChoose={openLine} />
     </TabScreen>
   );
 }

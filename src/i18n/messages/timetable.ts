@@ -1,3 +1,49 @@
-export const en = {};
+export const en = {
+  title: 'Timetable',
+  usualTitle: 'Usual timetable',
+  reference: 'From the timetable of {{date}}',
+  every: 'Every {{minutes}} min',
+  until: 'until {{time}}',
+  runsUntil: 'Runs until {{time}}',
+  hours: '{{first}} to {{last}}',
+  resumesAt: 'Resumes at {{time}}',
+  resumesOn: 'Resumes on {{weekday}} at {{time}}',
+  scheduled: 'Timetable: {{schedule}}',
+  lastDeparture: { tram: 'Last tram scheduled at {{time}}', bus: 'Last bus scheduled at {{time}}' },
+  usualLastDeparture: { tram: 'Last tram usually at {{time}}', bus: 'Last bus usually at {{time}}' },
+  serviceHours: 'Service hours',
+  weekdays: ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'],
+  weekdayPair: '{{first}} and {{last}}',
+  weekdayRange: '{{first}} to {{last}}',
+  nights_one: '{{weekdays}} night',
+  nights_other: '{{weekdays}} nights',
+  spokenEvery: 'Every {{minutes}}',
+};
 
-export const es: typeof en = {};
+export const es: typeof en = {
+  title: 'Horario',
+  usualTitle: 'Horario habitual',
+  reference: 'Según el horario del {{date}}',
+  every: 'Cada {{minutes}} min',
+  until: 'hasta las {{time}}',
+  runsUntil: 'Circula hasta las {{time}}',
+  hours: 'De {{first}} a {{last}}',
+  resumesAt: 'Vuelve a pasar a las {{time}}',
+  resumesOn: 'Vuelve a pasar el {{weekday}} a las {{time}}',
+  scheduled: 'Horario: {{schedule}}',
+  lastDeparture: {
+    tram: 'Último tranvía previsto a las {{time}}',
+    bus: 'Último autobús previsto a las {{time}}',
+  },
+  usualLastDeparture: {
+    tram: 'El último tranvía suele pasar a las {{time}}',
+    bus: 'El último autobús suele pasar a las {{time}}',
+  },
+  serviceHours: 'Horario de servicio',
+  weekdays: ['lunes', 'martes', 'miércoles', 'jueves', 'viernes', 'sábado', 'domingo'],
+  weekdayPair: '{{first}} y {{last}}',
+  weekdayRange: '{{first}} a {{last}}',
+  nights_one: 'Noche del {{weekdays}}',
+  nights_other: 'Noches de {{weekdays}}',
+  spokenEvery: 'Cada {{minutes}}',
+};

@@ -4,6 +4,7 @@ export const en = {
   changeStop: 'Change stop',
   fromPlatform: 'From {{platform}}',
   nearest: 'Nearest',
+  notice: { title: 'Service notice', dismiss: 'Dismiss the notice' },
   track: {
     title: 'Next {{count}} minutes',
     empty: 'no trams',
@@ -26,6 +27,7 @@ export const es: typeof en = {
   changeStop: 'Cambiar parada',
   fromPlatform: 'Desde {{platform}}',
   nearest: 'La más cercana',
+  notice: { title: 'Aviso del servicio', dismiss: 'Cerrar el aviso' },
   track: {
     title: 'Próximos {{count}} minutos',
     empty: 'ningún tranvía',
