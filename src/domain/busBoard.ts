@@ -1,0 +1,109 @@
+import type { BusEstimate, BusEstimates, BusLine, BusPole } from '@/types/models';
+
+import { getBoardingPoleIds, getPoleLines, type BusNetwork, type BusRoute, type SavedLine } from './busLines';
+import type { DepartureList } from './departureSummary';
+
+/** One row of a pole's board. */
+export interface BoardEntry extends BusRoute {
+  /** Unique within a board. */
+  key: string;
+  /** Undefined for a code that is not in the network, such as a special service. */
+  line: BusLine | undefined;
+  destination: string;
+  /** Null when there is no response for the pole. */
+  list: DepartureList | null;
+}
+
+function isSameDirection(first: Omit<BusRoute, 'poleId'>, second: Omit<BusRoute, 'poleId'>): boolean {
+  return first.lineId === second.lineId && first.dir === second.dir;
+}
+
+export function getBusDepartures(response: BusEstimates, route: Omit<BusRoute, 'poleId'>): DepartureList {
+  const estimates = response.estimates.filter((estimate) => isSameDirection(estimate, route));
+  return {
+    // A projected estimate is as old as the neighbouring pole's response.
+    fetchedAtMs: Math.min(...[response, ...estimates].map(({ fetchedAt }) => Date.parse(fetchedAt))),
+    isTruncated: true,
+    departures: estimates.flatMap(({ etas, destination, source }) =>
+      etas.map((eta) => ({
+        etaMs: Date.parse(eta),
+        destination,
+        isProjected: source !== 'live',
+        isDoubleUnit: false,
+      })),
+    ),
+  };
+}
+
+/** Infinity without an estimate. */
+function getFirstEtaMs({ list }: BoardEntry): number {
+  return Math.min(...(list?.departures ?? []).map(({ etaMs }) => etaMs));
+}
+
+export function hasEstimate(entry: BoardEntry): boolean {
+  return getFirstEtaMs(entry) < Infinity;
+}
+
+function isNightLine({ line }: BoardEntry): boolean {
+  return line?.kind === 'night';
+}
+
+/**
+ * Every line and direction that departs from `pole`, and any other that the city reports there, such
+ * as a diverted line. Soonest first; night lines without an estimate last.
+ */
+export function getBusBoard(
+  network: BusNetwork,
+  pole: BusPole,
+  response: BusEstimates | undefined,
+): BoardEntry[] {
+  const scheduledRoutes = getPoleLines(network, pole).flatMap((line) =>
+    line.directions
+      .filter((direction) => getBoardingPoleIds(direction).includes(pole.id))
+      .map(({ dir, headsign }) => ({ lineId: line.id, dir, destination: headsign })),
+  );
+  const routes: Pick<BusEstimate, 'lineId' | 'dir' | 'destination'>[] = [
+    ...scheduledRoutes,
+    ...(response?.estimates ?? []),
+  ];
+
+  return (
+    routes
+      .filter((route, index) => routes.findIndex((other) => isSameDirection(other, route)) === index)
+      .map(({ lineId, dir, destination }) => ({
+        key: `${lineId}:${dir}`,
+        poleId: pole.id,
+        lineId,
+        dir,
+        destination,
+        line: network.linesById.get(lineId),
+        list: response ? getBusDepartures(response, { lineId, dir }) : null,
+      }))
+      // Two entries without an estimate differ by NaN, which falls through to the second term.
+      .sort((a, b) => getFirstEtaMs(a) - getFirstEtaMs(b) || Number(isNightLine(a)) - Number(isNightLine(b)))
+  );
+}
+
+/** By day, leaves out the night lines without an estimate, unless the pole has no other. */
+export function getActiveEntries(board: readonly BoardEntry[], isNight: boolean): readonly BoardEntry[] {
+  const entries = board.filter((entry) => isNight || !isNightLine(entry) || hasEstimate(entry));
+  return entries.length > 0 ? entries : board;
+}
+
+/** The soonest saved line, in its remembered direction if that stops here; otherwise the soonest line. */
+export function chooseFirstEntry(
+  entries: readonly BoardEntry[],
+  savedLines: readonly SavedLine[],
+): BoardEntry | undefined {
+  const savedEntries = entries.filter((entry) => savedLines.some(({ lineId }) => lineId === entry.lineId));
+  const rememberedEntry = savedEntries.find((entry) =>
+    savedLines.some(({ lineId, lastDir }) => isSameDirection(entry, { lineId, dir: lastDir })),
+  );
+  return rememberedEntry ?? savedEntries[0] ?? entries[0];
+}
+
+/** The entry of `route`, or of the line's other direction where `route` ends at the pole. */
+export function findRouteEntry(board: readonly BoardEntry[], route: BusRoute): BoardEntry | undefined {
+  const entries = board.filter(({ poleId, lineId }) => poleId === route.poleId && lineId === route.lineId);
+  return entries.find(({ dir }) => dir === route.dir) ?? entries[0];
+}
