@@ -4,9 +4,10 @@ import { TRAM_STOPS } from '../builders/tram';
  * The API behind a `fetch` function. A handler is keyed by "METHOD /path", receives
  * `{ query, body }`, and returns a JSON body, a `Response` or a promise of either.
  */
-export function createFakeServer({ tramArrivals = [], network = {}, handlers = {} } = {}) {
+export function createFakeServer({ tramArrivals = [], tramNotices = [], network = {}, handlers = {} } = {}) {
   const server = {
     tramArrivals,
+    tramNotices,
     network: { version: 'v1', tramStops: TRAM_STOPS, busLines: [], busPoles: [], ...network },
     isReachable: true,
     /** Server time minus device time. */
@@ -31,7 +32,7 @@ export function createFakeServer({ tramArrivals = [], network = {}, handlers = {
       'GET /tram/arrivals': ({ query }) => ({
         fetchedAt: server.getIsoTime(),
         hasSourceError: false,
-        notices: [],
+        notices: server.tramNotices,
         arrivals: server.tramArrivals.filter(({ stopId }) => !query.stopId || stopId === query.stopId),
       }),
       ...handlers,
