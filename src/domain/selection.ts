@@ -3,7 +3,7 @@ import { findCoveringPin, type PinLabel, type PinnedStop } from './pins';
 import { isPrecisePosition } from './walk';
 
 /** GPS jitter is smaller than this, so it cannot alternate two equidistant stops. */
-const HYSTERESIS_METERS = 20;
+export const HYSTERESIS_METERS = 20;
 
 /** A point that can be the nearest. A tram stop has one per platform, with the same id. */
 export interface Candidate extends Coordinates {

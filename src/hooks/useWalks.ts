@@ -12,11 +12,17 @@ import { DAY_MS } from '@/utils/duration';
 const ROUTE_LIFETIME_MS = 30 * DAY_MS;
 const MAX_STORED_ROUTE_COUNT = 100;
 
+interface WalkEstimates {
+  walks: (Walk | null)[];
+  /** True until every requested route has arrived or failed. */
+  isRouting: boolean;
+}
+
 /**
  * The walk to each destination: approximate at once, then along streets when the route arrives.
  * An element is null when no walk applies. `destinations` must be distinct.
  */
-export function useWalks(destinations: readonly WalkDestination[]): (Walk | null)[] {
+export function useWalkEstimates(destinations: readonly WalkDestination[]): WalkEstimates {
   const { route } = useServices();
   const isFocused = useIsFocused();
   const position = useDeviceStore((device) => device.position);
@@ -37,8 +43,13 @@ export function useWalks(destinations: readonly WalkDestination[]): (Walk | null
   };
   const results = useQueries({ queries: createQueries() });
 
-  return destinations.map(
+  const walks = destinations.map(
     (destination, index) =>
       position && estimateWalk({ position, destination, samples: results[index]?.data ?? [], pace }),
   );
+  return { walks, isRouting: results.some(({ isLoading }) => isLoading) };
+}
+
+export function useWalks(destinations: readonly WalkDestination[]): (Walk | null)[] {
+  return useWalkEstimates(destinations).walks;
 }

@@ -44,10 +44,12 @@ function RetryButton({ onRetry, variant }: RetryButtonProps): ReactElement {
 
 interface FeedStatusProps {
   feed: DatedFeed;
+  /** What the figures are. */
+  content?: 'times' | 'counts';
 }
 
 /** Why the figures are not live, their time, and Retry. */
-export function FeedStatusStrip({ feed }: FeedStatusProps): ReactElement {
+export function FeedStatusStrip({ feed, content = 'times' }: FeedStatusProps): ReactElement {
   const { t } = useTranslation();
   const { data, problem, refresh } = feed;
   const time = useClockSelector((nowMs) => data && formatPastInstant(Date.parse(data.fetchedAt), nowMs));
@@ -57,20 +59,20 @@ export function FeedStatusStrip({ feed }: FeedStatusProps): ReactElement {
       tone="neutral"
       icon={PROBLEM_ICONS[state]}
       title={t(`common.problems.${state}`)}
-      subtitle={time && t('common.timesAsOf', { time })}
+      subtitle={time && t(`common.${content}AsOf`, { time })}
       action={<RetryButton onRetry={refresh} variant="outlined" />}
     />
   );
 }
 
 /** A `FeedStatusStrip` above a list, while its cached data is stale or its updates fail. */
-export function FeedStatusBanner({ feed }: FeedStatusProps): ReactElement | null {
+export function FeedStatusBanner({ feed, content }: FeedStatusProps): ReactElement | null {
   const { data, problem } = feed;
   const isDataStale = useClockSelector((nowMs) => !!data && isStale(Date.parse(data.fetchedAt), nowMs));
   if (!problem && !isDataStale) return null;
   return (
     <Card>
-      <FeedStatusStrip feed={feed} />
+      <FeedStatusStrip feed={feed} content={content} />
     </Card>
   );
 }

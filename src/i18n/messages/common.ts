@@ -25,6 +25,7 @@ export const en = {
     sourceError: 'The data is not arriving right now. Try again in a moment.',
   },
   timesAsOf: 'Times as of {{time}}',
+  countsAsOf: 'Counts as of {{time}}',
   networkUnavailable: {
     offline: 'Cierzo needs a connection once to download the stops. After that they stay on your phone.',
     sourceError: 'The list of stops could not be downloaded. Try again in a moment.',
@@ -69,6 +70,7 @@ export const es: typeof en = {
     sourceError: 'Ahora mismo no llegan datos. Prueba de nuevo en un momento.',
   },
   timesAsOf: 'Tiempos de las {{time}}',
+  countsAsOf: 'Datos de las {{time}}',
   networkUnavailable: {
     offline: 'Cierzo necesita conectarse una vez para descargar las paradas. Después se quedan en tu móvil.',
     sourceError: 'No se ha podido descargar la lista de paradas. Prueba de nuevo en un momento.',
