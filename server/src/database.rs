@@ -1,13 +1,16 @@
 //! The SQLite connection pool and its migrations.
 
+use std::io;
 use std::time::Duration;
 
 use anyhow::Context;
 use sqlx::SqlitePool;
-use sqlx::sqlite::{SqliteConnectOptions, SqliteJournalMode, SqlitePoolOptions};
+use sqlx::sqlite::{SqliteConnectOptions, SqliteJournalMode, SqlitePoolOptions, SqliteSynchronous};
 
 const MAX_CONNECTIONS: u32 = 4;
-const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
+/// The sum of these two is below the request timeout, so a locked database is reported as such.
+const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
+const BUSY_TIMEOUT: Duration = Duration::from_secs(3);
 const MIGRATION_RETRY_DELAY: Duration = Duration::from_secs(30);
 
 /// Opens and migrates the database.
@@ -19,7 +22,12 @@ pub async fn open_database(database_url: &str) -> anyhow::Result<SqlitePool> {
         .parse::<SqliteConnectOptions>()
         .context("DATABASE_URL is not a valid SQLite URL")?
         .create_if_missing(true)
-        .journal_mode(SqliteJournalMode::Wal);
+        .journal_mode(SqliteJournalMode::Wal)
+        .busy_timeout(BUSY_TIMEOUT)
+        // Syncs the log at every commit: an acknowledged message survives a power failure.
+        .synchronous(SqliteSynchronous::Full)
+        // Overwrites deleted rows with zeros.
+        .pragma("secure_delete", "ON");
     let pool = SqlitePoolOptions::new()
         .max_connections(MAX_CONNECTIONS)
         .acquire_timeout(ACQUIRE_TIMEOUT)
@@ -28,6 +36,18 @@ pub async fn open_database(database_url: &str) -> anyhow::Result<SqlitePool> {
         tokio::spawn(retry_migration(pool.clone()));
     }
     Ok(pool)
+}
+
+/// Empties the write-ahead log, which otherwise keeps earlier versions of deleted rows.
+pub async fn truncate_wal(pool: &SqlitePool) -> sqlx::Result<()> {
+    let is_blocked: bool = sqlx::query_scalar("PRAGMA wal_checkpoint(TRUNCATE)")
+        .fetch_one(pool)
+        .await?;
+    if is_blocked {
+        let message = "another connection blocks the WAL checkpoint";
+        return Err(io::Error::new(io::ErrorKind::ResourceBusy, message).into());
+    }
+    Ok(())
 }
 
 async fn try_migrate(pool: &SqlitePool) -> bool {

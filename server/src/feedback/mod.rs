@@ -1,13 +1,11 @@
 //! Riders' messages and the team's replies.
 
-use sqlx::SqlitePool;
+mod model;
+mod queries;
+mod rate_limit;
+mod service;
+mod validation;
 
-use crate::clock::SharedClock;
-
-pub struct FeedbackService;
-
-impl FeedbackService {
-    pub fn new(_database: SqlitePool, _clock: SharedClock) -> Self {
-        Self
-    }
-}
+pub use model::*;
+pub use service::FeedbackService;
+pub use validation::{BodyError, MAX_BODY_LENGTH, MessageBody};
