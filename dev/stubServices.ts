@@ -63,6 +63,7 @@ export function createStubServices(): Services {
     widgets: stubWidgetService,
     apiUrl,
     appVersion: version,
+    setNativeTheme: () => {},
     createId: randomUUID,
   };
 }

@@ -111,6 +111,7 @@ export async function renderApp({
     widgets: createFakeWidgetService(),
     apiUrl: API_URL,
     appVersion: '1.2.3',
+    setNativeTheme: jest.fn(),
     createId: () => `00000000-0000-4000-8000-${String((idCount += 1)).padStart(12, '0')}`,
     ...serviceOverrides,
   };

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { Coordinates, Position } from '@/domain/geo';
 import type { WalkSample } from '@/domain/walk';
+import type { Settings } from '@/stores/settingsStore';
 import type { TransportMode } from '@/types/models';
 
 import type { ApiClient } from './apiClient';
@@ -49,6 +50,8 @@ export interface Services {
   /** The base URL of `api`, for widgets that make their own requests. */
   apiUrl: string;
   appVersion: string;
+  /** Applies the theme to what the system draws: the keyboard, the map, scroll bars and text menus. */
+  setNativeTheme: (theme: Settings['theme']) => void;
   /** Returns a random UUID. */
   createId: () => string;
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { Appearance } from 'react-native';
 
 import { version } from '../../../package.json';
 
@@ -24,5 +25,6 @@ export const deviceServices: Services = {
   widgets: widgetService,
   apiUrl: baseUrl,
   appVersion: version,
+  setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'auto' : theme),
   createId: randomUUID,
 };
