@@ -1,5 +1,6 @@
 import { number, object, string } from 'yup';
 
+import type { BusRoute } from '@/domain/busLines';
 import type { Choice } from '@/domain/selection';
 import { TRAM_DIRECTIONS } from '@/domain/tramLine';
 import type { TramDirection, TransportMode } from '@/types/models';
@@ -16,6 +17,8 @@ interface SelectionState {
   manualIds: IdByMode;
   /** Overrides the remembered tram direction for as long as a manual pick lasts. */
   manualDirection: { stopId: string; direction: TramDirection } | null;
+  /** The bus line that the rider tapped at a pole. It expires with the manual picks. */
+  manualBusRoute: BusRoute | null;
   /** The nearest item on screen since the app came to the foreground. */
   nearestIds: IdByMode;
   /** The last item that the position selected. */
@@ -31,6 +34,11 @@ const directionSchema = object({
   stopId: string().required(),
   direction: string().oneOf(TRAM_DIRECTIONS).required(),
 });
+const busRouteSchema = object({
+  poleId: string().required(),
+  lineId: string().required(),
+  dir: number().defined().nullable(),
+});
 
 export const useSelectionStore = createPersistedStore<SelectionState>({
   name: 'selection',
@@ -38,6 +46,7 @@ export const useSelectionStore = createPersistedStore<SelectionState>({
   fields: {
     manualIds: parseIds,
     manualDirection: createValueParser(directionSchema.nullable(), null),
+    manualBusRoute: createValueParser(busRouteSchema.nullable(), null),
     nearestIds: parseIds,
     previousIds: parseIds,
     backgroundedAtMs: createValueParser(number().defined().nullable(), null),
@@ -51,6 +60,10 @@ export function setManualId(mode: TransportMode, id: string | null): void {
 
 export function setManualDirection(stopId: string, direction: TramDirection): void {
   useSelectionStore.setState({ manualDirection: { stopId, direction } });
+}
+
+export function setManualBusRoute({ poleId, lineId, dir }: BusRoute): void {
+  useSelectionStore.setState({ manualBusRoute: { poleId, lineId, dir } });
 }
 
 export function recordAutomaticChoice(mode: TransportMode, { id, reason }: Choice): void {
@@ -71,6 +84,6 @@ export function resumeSelection(): void {
   useSelectionStore.setState({
     backgroundedAtMs: null,
     nearestIds: NO_IDS,
-    ...(hasExpired && { manualIds: NO_IDS, manualDirection: null }),
+    ...(hasExpired && { manualIds: NO_IDS, manualDirection: null, manualBusRoute: null }),
   });
 }
