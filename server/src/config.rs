@@ -1,11 +1,15 @@
 //! Settings, read from environment variables or the equivalent flags.
 
 use std::path::PathBuf;
+use std::time::Duration;
 
 use anyhow::ensure;
 use axum::http::HeaderValue;
 use clap::Parser;
 use reqwest::Url;
+
+/// Leaves time to answer within 7 s; the app waits 8 s.
+const UPSTREAM_TIMEOUT: Duration = Duration::from_millis(6_500);
 
 /// Serves the API of the Cierzo app.
 #[derive(Parser)]
@@ -45,6 +49,11 @@ pub struct Config {
     /// Comma-separated origins that browsers may call the API from
     #[arg(long, env, value_parser = parse_origins, default_value = "")]
     pub allowed_origins: Origins,
+
+    /// Covers one fetch of live data with its retries and fallbacks. Not a setting, because it
+    /// depends on the app's timeout.
+    #[arg(skip = UPSTREAM_TIMEOUT)]
+    pub upstream_timeout: Duration,
 }
 
 /// An alias, so that clap parses the whole list as one value.

@@ -5,6 +5,8 @@ use std::sync::Arc;
 use anyhow::Context;
 use sqlx::SqlitePool;
 
+use crate::bike::BikeSource;
+use crate::bus::BusService;
 use crate::clock::SharedClock;
 use crate::config::Config;
 use crate::database::open_database;
@@ -23,6 +25,8 @@ pub struct AppState {
     pub feedback: FeedbackService,
     pub network: Arc<NetworkStore>,
     pub tram: Arc<UpstreamCache<TramSource>>,
+    pub bus: BusService,
+    pub bike: Arc<UpstreamCache<BikeSource>>,
     pub walk: WalkService,
 }
 
@@ -35,7 +39,7 @@ impl AppState {
         let client = UpstreamClient::new()?;
         let city_api = CityApi::new(client.clone(), config.city_api_url.clone());
         let network = Arc::new(NetworkStore::new(
-            client,
+            client.clone(),
             config.gtfs_url.clone(),
             database.clone(),
             clock.clone(),
@@ -47,8 +51,17 @@ impl AppState {
         );
         let walk = walk.context("cannot load STREET_DATA_PATH")?;
 
-        let tram_source = TramSource::new(city_api, network.clone(), clock.clone());
-        let tram = UpstreamCache::new(tram_source, clock.clone());
+        let timeout = config.upstream_timeout;
+        let tram_source = TramSource::new(city_api.clone(), network.clone(), clock.clone());
+        let tram = UpstreamCache::new(tram_source, clock.clone(), timeout);
+        let bus = BusService::new(city_api.clone(), network.clone(), clock.clone(), timeout);
+        let bike_source = BikeSource {
+            city_api,
+            client,
+            gbfs_url: config.gbfs_url.clone(),
+            clock: clock.clone(),
+        };
+        let bike = UpstreamCache::new(bike_source, clock.clone(), timeout);
         let feedback = FeedbackService::new(database.clone(), clock.clone());
         Ok(Arc::new(Self {
             config,
@@ -57,6 +70,8 @@ impl AppState {
             feedback,
             network,
             tram,
+            bus,
+            bike,
             walk,
         }))
     }

@@ -9,6 +9,7 @@ mod patterns;
 mod store;
 mod tram;
 
+pub use geometry::round_coordinate;
 pub use import::import_network;
 pub use model::*;
 pub use names::normalize_name;

@@ -1,4 +1,4 @@
-//! Repairs the spelling of bus stop names, line names and headsigns.
+//! Repairs the spelling of stop names, station names, line names and headsigns.
 //!
 //! The operator title-cases them with an ASCII-only function and omits some accents.
 
@@ -37,6 +37,9 @@ const SPELLING_CORRECTIONS: [(&str, &str); 22] = [
 /// Turns `Av. De La Ilustración N. º 28/Siglo Xxi` into `Av. de la Ilustración N.º 28 / Siglo XXI`.
 pub fn normalize_name(name: &str) -> String {
     let mut text = name.replace('/', " / ").replace(" .", ".");
+    if !text.contains(|letter: char| letter.is_ascii_lowercase()) {
+        text = text.to_lowercase();
+    }
     for variant in NUMBER_SIGN_VARIANTS {
         text = text.replace(variant, NUMBER_SIGN);
     }
@@ -114,6 +117,11 @@ mod tests {
             normalize_name("Siglo Xxi / Cme Juan Pablo Ii"),
             "Siglo XXI / CME Juan Pablo II"
         );
+    }
+
+    #[test]
+    fn upper_case_name_is_title_cased() {
+        assert_eq!(normalize_name("PUERTA DEL CARMEN"), "Puerta del Carmen");
     }
 
     #[test]

@@ -15,9 +15,9 @@ use super::{Network, import_network};
 use crate::clock::SharedClock;
 use crate::error::ApiError;
 use crate::prepared_response::PreparedResponse;
-use crate::upstream::UpstreamError;
 use crate::upstream::cache::SourceStatus;
 use crate::upstream::client::UpstreamClient;
+use crate::upstream::run_with_timeout;
 
 const REFRESH_INTERVAL: Duration = Duration::from_hours(7 * 24);
 const DOWNLOAD_TIMEOUT: Duration = Duration::from_mins(2);
@@ -127,10 +127,7 @@ impl NetworkStore {
         let download = self
             .client
             .fetch_bytes(self.gtfs_url.clone(), MAX_ARCHIVE_BYTES);
-        let content: Bytes = tokio::time::timeout(DOWNLOAD_TIMEOUT, download)
-            .await
-            .map_err(|_| UpstreamError::Timeout(DOWNLOAD_TIMEOUT))??
-            .into();
+        let content: Bytes = run_with_timeout(DOWNLOAD_TIMEOUT, download).await?.into();
         let fetched_at = self.clock.now();
         self.import_archive(content.clone(), fetched_at).await?;
 

@@ -1,7 +1,10 @@
+use axum::extract::State;
 use axum::response::Response;
 
 use crate::bike::BikeStations;
 use crate::error::{ApiError, ErrorResponse};
+use crate::prepared_response::Negotiation;
+use crate::state::SharedState;
 
 /// Get every bike station with its counts.
 #[utoipa::path(
@@ -14,6 +17,9 @@ use crate::error::{ApiError, ErrorResponse};
         (status = 502, description = "Both sources failed and nothing is cached", body = ErrorResponse),
     )
 )]
-pub async fn get_bike_stations() -> Result<Response, ApiError> {
-    Err(ApiError::SourceUnavailable("bike"))
+pub async fn get_bike_stations(
+    State(state): State<SharedState>,
+    negotiation: Negotiation,
+) -> Result<Response, ApiError> {
+    Ok(state.bike.get().await?.response.respond(&negotiation))
 }

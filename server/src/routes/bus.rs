@@ -1,3 +1,4 @@
+use axum::extract::State;
 use axum::response::Response;
 use serde::Deserialize;
 use utoipa::IntoParams;
@@ -5,6 +6,8 @@ use utoipa::IntoParams;
 use super::extract::ApiQuery;
 use crate::bus::BusEstimates;
 use crate::error::{ApiError, ErrorResponse};
+use crate::prepared_response::Negotiation;
+use crate::state::SharedState;
 
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
@@ -29,8 +32,16 @@ pub struct BusEstimatesQuery {
     )
 )]
 pub async fn get_bus_estimates(
+    State(state): State<SharedState>,
     ApiQuery(query): ApiQuery<BusEstimatesQuery>,
+    negotiation: Negotiation,
 ) -> Result<Response, ApiError> {
-    drop(query.pole_id);
-    Err(ApiError::SourceUnavailable("bus"))
+    let network = &state.network.get_snapshot()?.network;
+    let pole = network
+        .find_bus_pole(&query.pole_id)
+        .ok_or(ApiError::UnknownId {
+            parameter: "poleId",
+            resource: "bus pole",
+        })?;
+    Ok(state.bus.get_estimates(pole).await?.respond(&negotiation))
 }

@@ -4,6 +4,8 @@ use chrono::{DateTime, Utc};
 use serde::Serialize;
 use utoipa::ToSchema;
 
+use crate::bike::BikeSource;
+use crate::bus::BusService;
 use crate::error::{ApiError, ErrorResponse};
 use crate::state::SharedState;
 use crate::tram::TramSource;
@@ -29,7 +31,8 @@ pub struct SourceHealth {
     pub age_s: Option<i64>,
 }
 
-/// Outcome of the latest request to a source; `idle` before the first.
+/// Outcome of the latest request to a source; `idle` before the first. One failing pole does not
+/// make `bus` fail.
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 pub enum SourceState {
@@ -55,6 +58,8 @@ pub async fn get_health(State(state): State<SharedState>) -> Result<Json<Health>
     let statuses = [
         ("gtfs", state.network.get_status()),
         (TramSource::NAME, state.tram.get_status()),
+        (BusService::SOURCE_NAME, state.bus.get_status()),
+        (BikeSource::NAME, state.bike.get_status()),
     ];
     let sources = statuses
         .map(|(name, status)| describe_source(name, status, now))

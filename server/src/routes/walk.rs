@@ -1,5 +1,6 @@
 use axum::Json;
 use axum::extract::State;
+use chrono::TimeDelta;
 use serde::Deserialize;
 use utoipa::{IntoParams, ToSchema};
 
@@ -45,6 +46,7 @@ pub struct WalkQuery {
         (status = 400, description = "Invalid parameter", body = ErrorResponse),
         (status = 404, description = "Unknown `toStop`", body = ErrorResponse),
         (status = 422, description = "An endpoint is outside the street data", body = ErrorResponse),
+        (status = 502, description = "`mode` is `bike`, and no list of stations is available", body = ErrorResponse),
         (status = 503, description = "No network has been imported yet, or too many searches are queued", body = ErrorResponse),
     )
 )]
@@ -56,7 +58,7 @@ pub async fn get_walk(
         lat: validate_coordinate("fromLat", query.from_lat, 90.0)?,
         lon: validate_coordinate("fromLon", query.from_lon, 180.0)?,
     };
-    let destination = find_destination(&state, query.mode, &query.to_stop)?;
+    let destination = find_destination(&state, query.mode, &query.to_stop).await?;
     Ok(Json(state.walk.compute_walk(origin, destination).await?))
 }
 
@@ -71,20 +73,37 @@ fn validate_coordinate(parameter: &str, degrees: f64, limit: f64) -> Result<f64,
     }
 }
 
-fn find_destination(state: &SharedState, mode: TransportMode, id: &str) -> Result<Point, ApiError> {
-    let network = &state.network.get_snapshot()?.network;
+async fn find_destination(
+    state: &SharedState,
+    mode: TransportMode,
+    id: &str,
+) -> Result<Point, ApiError> {
     let (resource, position) = match mode {
-        TransportMode::Tram => (
-            "tram platform",
-            network
-                .find_tram_platform(id)
-                .map(|platform| (platform.lat, platform.lon)),
-        ),
-        TransportMode::Bus => (
-            "bus pole",
-            network.find_bus_pole(id).map(|pole| (pole.lat, pole.lon)),
-        ),
-        TransportMode::Bike => ("bike station", None),
+        TransportMode::Tram => {
+            let network = &state.network.get_snapshot()?.network;
+            let platform = network.find_tram_platform(id);
+            (
+                "tram platform",
+                platform.map(|platform| (platform.lat, platform.lon)),
+            )
+        }
+        TransportMode::Bus => {
+            let network = &state.network.get_snapshot()?.network;
+            let pole = network.find_bus_pole(id);
+            ("bus pole", pole.map(|pole| (pole.lat, pole.lon)))
+        }
+        TransportMode::Bike => {
+            // Stations do not move, so a list of any age serves.
+            let output = match state.bike.get_recent(TimeDelta::MAX) {
+                Some(output) => output,
+                None => state.bike.get().await?,
+            };
+            let station = output.stations.iter().find(|station| station.id == id);
+            (
+                "bike station",
+                station.map(|station| (station.lat, station.lon)),
+            )
+        }
     };
     let (lat, lon) = position.ok_or(ApiError::UnknownId {
         parameter: "toStop",

@@ -48,7 +48,7 @@ impl<'a> DestinationResolver<'a> {
             },
             None => Destination {
                 platform_index: self.platforms.len() - 1,
-                name: normalize_name(&text.to_lowercase()),
+                name: normalize_name(text),
             },
         }
     }

@@ -2,6 +2,7 @@
 
 use std::collections::{BTreeSet, HashMap};
 use std::sync::Arc;
+use std::time::Duration;
 
 use chrono::TimeDelta;
 
@@ -50,11 +51,12 @@ impl Source for TramSource {
     const TTL: TimeDelta = TimeDelta::seconds(20);
     const FAILURE_TTL: TimeDelta = TimeDelta::seconds(5);
 
-    async fn fetch(&self, _previous: Option<&Self::Data>) -> Result<Self::Data, UpstreamError> {
-        let snapshot = self
-            .network
-            .get_snapshot()
-            .map_err(|error| UpstreamError::InvalidData(error.to_string()))?;
+    async fn fetch(
+        &self,
+        _previous: Option<&Self::Data>,
+        _timeout: Duration,
+    ) -> Result<Self::Data, UpstreamError> {
+        let snapshot = self.network.get_snapshot()?;
         let now = self.clock.now();
         let reports = fetch_platform_reports(&self.city_api, now).await?;
         build_boards(&snapshot.network.tram_stops, &reports, now)

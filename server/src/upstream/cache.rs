@@ -6,9 +6,9 @@ use std::time::Duration;
 use anyhow::Context;
 use arc_swap::ArcSwapOption;
 use chrono::{DateTime, TimeDelta, Utc};
-use tokio::sync::Mutex;
+use tokio::sync::{Mutex, OwnedMutexGuard};
 
-use super::UpstreamError;
+use super::{UpstreamError, run_with_timeout};
 use crate::clock::SharedClock;
 use crate::error::ApiError;
 
@@ -24,13 +24,13 @@ pub trait Source: Send + Sync + 'static {
     const TTL: TimeDelta;
     /// How long a failure is reused, so that riders do not multiply the load on a failing source.
     const FAILURE_TTL: TimeDelta;
-    /// Covers all of `fetch`. The default leaves time to answer within 7 s; the app waits 8 s.
-    const DEADLINE: Duration = Duration::from_millis(6_500);
 
     /// `previous` is the last valid data, for a source that merges partial responses into it.
+    /// The fetch is cancelled after `timeout`, which a source with a fallback must divide.
     fn fetch(
         &self,
         previous: Option<&Self::Data>,
+        timeout: Duration,
     ) -> impl Future<Output = Result<Self::Data, UpstreamError>> + Send;
 
     /// Runs once after each fetch, with the last valid data if that fetch failed.
@@ -84,16 +84,18 @@ impl<S: Source> Entry<S> {
 pub struct UpstreamCache<S: Source> {
     source: S,
     clock: SharedClock,
+    timeout: Duration,
     entry: ArcSwapOption<Entry<S>>,
     /// Held for the duration of a fetch. Reading a current entry does not take it.
     fetch_lock: Arc<Mutex<()>>,
 }
 
 impl<S: Source> UpstreamCache<S> {
-    pub fn new(source: S, clock: SharedClock) -> Arc<Self> {
+    pub fn new(source: S, clock: SharedClock, timeout: Duration) -> Arc<Self> {
         Arc::new(Self {
             source,
             clock,
+            timeout,
             entry: ArcSwapOption::empty(),
             fetch_lock: Arc::default(),
         })
@@ -109,12 +111,24 @@ impl<S: Source> UpstreamCache<S> {
             return result;
         }
         // A separate task, so that the fetch completes for the other riders if this one disconnects.
-        let cache = self.clone();
-        let task = tokio::spawn(async move {
-            let _fetch_guard = fetch_guard;
-            cache.refresh_entry().await
-        });
+        let task = tokio::spawn(self.clone().refresh_entry(fetch_guard));
         task.await.context("upstream fetch panicked")?
+    }
+
+    /// Returns the output for the last valid data if it is at most `max_age` old. Makes no request.
+    pub fn get_recent(&self, max_age: TimeDelta) -> Option<Arc<S::Output>> {
+        let entry = self.entry.load_full()?;
+        let age = self.clock.now() - entry.snapshot.as_ref()?.fetched_at;
+        entry.output.clone().filter(|_| age.abs() <= max_age)
+    }
+
+    /// Starts a fetch, unless the entry is current or a fetch is in progress.
+    pub fn refresh_in_background(self: &Arc<Self>) {
+        if let Ok(fetch_guard) = self.fetch_lock.clone().try_lock_owned()
+            && self.read_current_entry().is_none()
+        {
+            tokio::spawn(self.clone().refresh_entry(fetch_guard));
+        }
     }
 
     pub fn get_status(&self) -> SourceStatus {
@@ -135,16 +149,18 @@ impl<S: Source> UpstreamCache<S> {
         current_entry.map(|entry| entry.get_output())
     }
 
-    async fn refresh_entry(&self) -> Result<Arc<S::Output>, ApiError> {
+    async fn refresh_entry(
+        self: Arc<Self>,
+        _fetch_guard: OwnedMutexGuard<()>,
+    ) -> Result<Arc<S::Output>, ApiError> {
         let previous_entry = self.entry.load_full();
         let previous = previous_entry
             .as_ref()
             .and_then(|entry| entry.snapshot.as_ref());
 
-        let fetch = self.source.fetch(previous.map(|snapshot| &*snapshot.data));
-        let result = tokio::time::timeout(S::DEADLINE, fetch)
-            .await
-            .unwrap_or(Err(UpstreamError::Timeout(S::DEADLINE)));
+        let previous_data = previous.map(|snapshot| &*snapshot.data);
+        let fetch = self.source.fetch(previous_data, self.timeout);
+        let result = run_with_timeout(self.timeout, fetch).await;
 
         let checked_at = self.clock.now();
         let is_failure = result.is_err();
@@ -155,7 +171,10 @@ impl<S: Source> UpstreamCache<S> {
                 has_source_error: false,
             }),
             Err(error) => {
-                tracing::warn!("{} source failed: {:#}", S::NAME, anyhow::Error::new(error));
+                // An open circuit breaker logs once for all the fetches that it refuses.
+                if !matches!(error, UpstreamError::CircuitOpen) {
+                    tracing::warn!("{} source failed: {:#}", S::NAME, anyhow::Error::new(error));
+                }
                 previous.map(|snapshot| Snapshot {
                     data: snapshot.data.clone(),
                     fetched_at: snapshot.fetched_at,

@@ -47,21 +47,14 @@ impl CityApi {
 
 /// One page of a list resource.
 #[derive(Deserialize)]
+#[serde(rename_all = "camelCase")]
 pub struct CityPage {
+    /// Number of rows on all pages.
+    #[serde(default)]
+    pub total_count: usize,
     /// The city omits an empty list.
     #[serde(default)]
-    result: Vec<Value>,
-}
-
-impl CityPage {
-    /// Skips malformed rows, so that one of them does not fail the list.
-    pub fn parse_rows<T: DeserializeOwned>(self) -> impl Iterator<Item = T> {
-        self.result.into_iter().filter_map(|row| {
-            serde_json::from_value(row)
-                .inspect_err(|error| tracing::debug!("skipping a malformed row: {error}"))
-                .ok()
-        })
-    }
+    pub result: Vec<Value>,
 }
 
 /// Parses `lastUpdated`, which is Europe/Madrid local time even when it ends in `Z`.
@@ -76,21 +69,26 @@ pub fn parse_local_time(text: &str, now: DateTime<Utc>) -> Option<DateTime<Utc>>
         .min_by_key(|instant| (*instant - now).abs())
 }
 
-/// Fails when `updated_at` is more than `max_age` from `now`, in either direction.
+/// Returns the one of `update_times` that is nearest to `now`, unless it is more than `max_age`
+/// away in either direction.
 ///
 /// The city has served frozen data with HTTP 200 for weeks at a time.
 pub fn check_freshness(
-    updated_at: DateTime<Utc>,
+    update_times: impl IntoIterator<Item = DateTime<Utc>>,
     now: DateTime<Utc>,
     max_age: TimeDelta,
-) -> Result<(), UpstreamError> {
+) -> Result<DateTime<Utc>, UpstreamError> {
+    let updated_at = update_times
+        .into_iter()
+        .min_by_key(|updated_at| (now - *updated_at).abs())
+        .ok_or_else(|| UpstreamError::InvalidData("the response has no valid record".into()))?;
     let age = now - updated_at;
     if age.abs() > max_age {
         return Err(UpstreamError::Frozen {
             age_s: age.num_seconds(),
         });
     }
-    Ok(())
+    Ok(updated_at)
 }
 
 #[cfg(test)]

@@ -2,6 +2,8 @@ use std::time::Duration;
 
 use reqwest::StatusCode;
 
+use crate::error::ApiError;
+
 /// Why a source gave no usable data. Logged, and never sent to a client.
 #[derive(Debug, thiserror::Error)]
 pub enum UpstreamError {
@@ -19,4 +21,10 @@ pub enum UpstreamError {
     Frozen { age_s: i64 },
     #[error("{0}")]
     InvalidData(String),
+    #[error("no request slot became free in time")]
+    QueueTimeout,
+    #[error("the circuit breaker is open")]
+    CircuitOpen,
+    #[error("the response cannot be interpreted")]
+    MissingNetwork(#[from] ApiError),
 }

@@ -1,5 +1,7 @@
 //! Requests to the data sources. Their wire formats do not leave this module.
 
+pub mod bike;
+pub mod bus;
 pub mod cache;
 pub mod city;
 pub mod client;
@@ -7,11 +9,33 @@ mod error;
 pub mod gtfs;
 pub mod tram;
 
+use std::time::Duration;
+
 pub use error::UpstreamError;
+use serde::de::DeserializeOwned;
+use serde_json::Value;
 
 use crate::walk::Point;
 
 /// Rejects swapped axes, projected coordinates and null positions.
 pub fn is_within_city(point: Point) -> bool {
     (41.4..=41.9).contains(&point.lat) && (-1.2..=-0.6).contains(&point.lon)
+}
+
+pub async fn run_with_timeout<T>(
+    timeout: Duration,
+    fetch: impl Future<Output = Result<T, UpstreamError>>,
+) -> Result<T, UpstreamError> {
+    tokio::time::timeout(timeout, fetch)
+        .await
+        .unwrap_or(Err(UpstreamError::Timeout(timeout)))
+}
+
+/// Skips malformed rows, so that one of them does not fail the list.
+fn parse_rows<T: DeserializeOwned>(rows: Vec<Value>) -> impl Iterator<Item = T> {
+    rows.into_iter().filter_map(|row| {
+        serde_json::from_value(row)
+            .inspect_err(|error| tracing::debug!("skipping a malformed row: {error}"))
+            .ok()
+    })
 }

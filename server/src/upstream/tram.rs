@@ -5,8 +5,8 @@ use std::collections::HashMap;
 use chrono::{DateTime, TimeDelta, Utc};
 use serde::Deserialize;
 
-use super::UpstreamError;
 use super::city::{CityApi, CityPage, check_freshness, parse_local_time};
+use super::{UpstreamError, parse_rows};
 use crate::text::{collapse_whitespace, fold_text};
 
 const LIST_PATH: &str = "transporte-urbano/parada-tranvia.json";
@@ -55,21 +55,15 @@ pub async fn fetch_platform_reports(
     now: DateTime<Utc>,
 ) -> Result<HashMap<String, PlatformReport>, UpstreamError> {
     let page: CityPage = city_api.fetch(LIST_PATH, &[("rows", "500")]).await?;
-    let rows: Vec<_> = page
-        .parse_rows::<PlatformRow>()
+    let rows: Vec<_> = parse_rows::<PlatformRow>(page.result)
         .filter_map(|row| Some((parse_local_time(&row.last_updated, now)?, row)))
         .collect();
 
-    let freshest_update = rows
-        .iter()
-        .map(|(updated_at, _)| *updated_at)
-        .min_by_key(|updated_at| (now - *updated_at).abs())
-        .ok_or_else(|| UpstreamError::InvalidData("the list has no valid platform".into()))?;
-    check_freshness(freshest_update, now, MAX_AGE)?;
+    check_freshness(rows.iter().map(|(updated_at, _)| *updated_at), now, MAX_AGE)?;
 
     Ok(rows
         .into_iter()
-        .filter(|(updated_at, _)| check_freshness(*updated_at, now, MAX_AGE).is_ok())
+        .filter(|(updated_at, _)| check_freshness([*updated_at], now, MAX_AGE).is_ok())
         .map(|(updated_at, row)| {
             (
                 normalize_platform_id(&row.id),

@@ -29,9 +29,8 @@ impl Source for StubSource {
     const NAME: &'static str = "stub";
     const TTL: TimeDelta = TimeDelta::seconds(20);
     const FAILURE_TTL: TimeDelta = TimeDelta::seconds(5);
-    const DEADLINE: Duration = Duration::from_millis(100);
 
-    async fn fetch(&self, _previous: Option<&()>) -> Result<(), UpstreamError> {
+    async fn fetch(&self, _previous: Option<&()>, _timeout: Duration) -> Result<(), UpstreamError> {
         self.fetch_count.fetch_add(1, Ordering::Relaxed);
         yield_now().await;
         match self.outcome {
@@ -60,7 +59,7 @@ fn build_cache(
         fetch_count: fetch_count.clone(),
     };
     (
-        UpstreamCache::new(source, clock.clone()),
+        UpstreamCache::new(source, clock.clone(), Duration::from_millis(100)),
         clock,
         fetch_count,
     )

@@ -1,0 +1,134 @@
+//! Chooses between the two bike sources and prepares the response.
+
+use std::collections::BTreeMap;
+use std::sync::Arc;
+use std::time::Duration;
+
+use chrono::{DateTime, TimeDelta, Utc};
+use reqwest::Url;
+
+use super::{BikeStation, BikeStationStatus, BikeStations};
+use crate::clock::SharedClock;
+use crate::network::{normalize_name, round_coordinate};
+use crate::prepared_response::PreparedResponse;
+use crate::upstream::bike::{StationReport, fetch_city_stations, fetch_gbfs_stations};
+use crate::upstream::cache::{Snapshot, Source};
+use crate::upstream::city::CityApi;
+use crate::upstream::client::UpstreamClient;
+use crate::upstream::{UpstreamError, run_with_timeout};
+
+const SHARED_MAX_AGE_S: u32 = 10;
+/// Each source's share of the deadline. The remainder lets a partial list be served in time.
+const SOURCE_TIMEOUT_RATIO: f32 = 0.48;
+/// A list with fewer of the known stations is truncated; the city has served 132 of 276.
+const MIN_COMPLETE_PERCENT: usize = 90;
+/// A station that the sources omit keeps its last report for this long.
+const MAX_ABSENCE: TimeDelta = TimeDelta::hours(24);
+const MAX_STATION_COUNT: usize = 2_000;
+
+pub struct BikeSource {
+    pub city_api: CityApi,
+    pub client: UpstreamClient,
+    pub gbfs_url: Url,
+    pub clock: SharedClock,
+}
+
+pub struct BikeOutput {
+    pub stations: Arc<Vec<BikeStation>>,
+    pub response: PreparedResponse,
+}
+
+impl Source for BikeSource {
+    type Data = Vec<BikeStation>;
+    type Output = BikeOutput;
+
+    const NAME: &'static str = "bike";
+    const TTL: TimeDelta = TimeDelta::seconds(30);
+    const FAILURE_TTL: TimeDelta = TimeDelta::seconds(10);
+
+    async fn fetch(
+        &self,
+        previous: Option<&Self::Data>,
+        timeout: Duration,
+    ) -> Result<Self::Data, UpstreamError> {
+        let known_stations = previous.map_or(&[][..], Vec::as_slice);
+        let timeout = timeout.mul_f32(SOURCE_TIMEOUT_RATIO);
+        let now = self.clock.now();
+
+        let city_result = run_with_timeout(timeout, fetch_city_stations(&self.city_api, now)).await;
+        let reports = match city_result {
+            Ok(reports) if reports.len() * 100 >= known_stations.len() * MIN_COMPLETE_PERCENT => {
+                reports
+            }
+            Ok(reports) => {
+                tracing::warn!("the city lists only {} bike stations", reports.len());
+                self.fetch_fallback(timeout).await.unwrap_or(reports)
+            }
+            Err(error) => {
+                tracing::warn!(
+                    "the city's bike list failed: {:#}",
+                    anyhow::Error::new(error)
+                );
+                self.fetch_fallback(timeout).await?
+            }
+        };
+        Ok(merge_stations(known_stations, reports, now))
+    }
+
+    fn render(&self, snapshot: &Snapshot<Self::Data>) -> anyhow::Result<BikeOutput> {
+        let body = BikeStations {
+            fetched_at: snapshot.fetched_at,
+            has_source_error: snapshot.has_source_error,
+            stations: snapshot.data.to_vec(),
+        };
+        Ok(BikeOutput {
+            stations: snapshot.data.clone(),
+            response: PreparedResponse::new(&body, SHARED_MAX_AGE_S)?,
+        })
+    }
+}
+
+impl BikeSource {
+    async fn fetch_fallback(&self, timeout: Duration) -> Result<Vec<StationReport>, UpstreamError> {
+        let fetch = fetch_gbfs_stations(&self.client, &self.gbfs_url, self.clock.now());
+        run_with_timeout(timeout, fetch).await
+    }
+}
+
+fn merge_stations(
+    known_stations: &[BikeStation],
+    reports: Vec<StationReport>,
+    now: DateTime<Utc>,
+) -> Vec<BikeStation> {
+    let stations_by_id: BTreeMap<_, _> = known_stations
+        .iter()
+        .filter(|station| (now - station.updated_at).abs() <= MAX_ABSENCE)
+        .cloned()
+        .chain(reports.into_iter().map(build_station))
+        .map(|station| (station.id.clone(), station))
+        .collect();
+    let mut stations: Vec<_> = stations_by_id.into_values().collect();
+    stations.sort_by_key(|station| station.post_number);
+    stations.truncate(MAX_STATION_COUNT);
+    stations
+}
+
+fn build_station(report: StationReport) -> BikeStation {
+    BikeStation {
+        id: report.id,
+        post_number: report.post_number,
+        name: normalize_name(&report.name),
+        lat: round_coordinate(report.position.lat),
+        lon: round_coordinate(report.position.lon),
+        bikes: report.bike_count,
+        docks: report.dock_count,
+        status: if report.is_renting || report.is_returning {
+            BikeStationStatus::Active
+        } else {
+            BikeStationStatus::OutOfService
+        },
+        is_renting: report.is_renting,
+        is_returning: report.is_returning,
+        updated_at: report.updated_at,
+    }
+}
