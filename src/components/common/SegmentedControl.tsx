@@ -14,16 +14,18 @@ interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Draws a flat track, for use inside a card. */
+  isInset?: boolean;
 }
 
 /** One choice among a few. Unlike Paper's segmented buttons, the segments stack when their labels do not fit. */
 export function SegmentedControl<Value extends string | number>(
   props: SegmentedControlProps<Value>,
 ): ReactElement {
-  const { options, value, onChange } = props;
+  const { options, value, onChange, isInset } = props;
   const colors = useColors();
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isInset && { backgroundColor: colors.background, boxShadow: 'none' }]}>
       <View role="radiogroup" style={styles.segments}>
         {options.map((option) => {
           const isSelected = option.value === value;
