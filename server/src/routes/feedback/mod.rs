@@ -2,6 +2,7 @@
 
 mod admin;
 mod auth;
+mod inbox;
 mod rider;
 
 use utoipa_axum::router::OpenApiRouter;
@@ -23,4 +24,5 @@ pub fn build_admin_routes() -> OpenApiRouter<SharedState> {
     OpenApiRouter::with_openapi(admin::build_security_document())
         .routes(routes!(admin::list_threads))
         .routes(routes!(admin::create_reply))
+        .merge(inbox::build_routes().into())
 }
