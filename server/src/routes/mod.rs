@@ -41,8 +41,8 @@ fn build_cached_routes() -> OpenApiRouter<SharedState> {
         .routes(routes!(timetable::get_timetable))
 }
 
-/// Routes that compute each response. No cache may store them.
-fn build_uncached_routes() -> OpenApiRouter<SharedState> {
+/// For routes that compute each response. No cache may store them.
+fn add_uncached_layers(routes: OpenApiRouter<SharedState>) -> OpenApiRouter<SharedState> {
     let layers = ServiceBuilder::new()
         .layer(
             TraceLayer::new_for_http()
@@ -56,21 +56,33 @@ fn build_uncached_routes() -> OpenApiRouter<SharedState> {
         .layer(CompressionLayer::new())
         .layer(CatchPanicLayer::custom(middleware::respond_to_panic))
         .layer(from_fn(middleware::enforce_timeout));
-    OpenApiRouter::default()
-        .routes(routes!(walk::get_walk))
-        .routes(routes!(health::get_health))
-        .merge(feedback::build_routes())
-        .layer(layers)
+    routes.layer(layers)
 }
 
-fn build_documented_routes() -> OpenApiRouter<SharedState> {
+fn build_uncached_routes() -> OpenApiRouter<SharedState> {
+    let routes = OpenApiRouter::default()
+        .routes(routes!(walk::get_walk))
+        .routes(routes!(health::get_health))
+        .merge(feedback::build_routes());
+    add_uncached_layers(routes)
+}
+
+fn build_admin_routes() -> OpenApiRouter<SharedState> {
+    add_uncached_layers(feedback::build_admin_routes())
+}
+
+fn build_public_routes() -> OpenApiRouter<SharedState> {
     OpenApiRouter::with_openapi(ApiDocument::openapi())
         .merge(build_cached_routes())
         .merge(build_uncached_routes())
 }
 
 pub fn build_router(state: SharedState) -> Router {
-    let mut router = Router::from(build_documented_routes())
+    let mut routes = build_public_routes();
+    if state.config.get_admin_token().is_some() {
+        routes = routes.merge(build_admin_routes());
+    }
+    let mut router = Router::from(routes)
         .fallback(async || ApiError::RouteNotFound)
         .method_not_allowed_fallback(async || ApiError::MethodNotAllowed);
     let origins = &state.config.allowed_origins;
@@ -81,7 +93,9 @@ pub fn build_router(state: SharedState) -> Router {
 }
 
 pub fn build_openapi() -> utoipa::openapi::OpenApi {
-    let mut document = build_documented_routes().into_openapi();
+    let mut document = build_public_routes()
+        .merge(build_admin_routes())
+        .into_openapi();
     // utoipa emits an empty licence when Cargo.toml names none.
     document.info.license = None;
     document

@@ -11,13 +11,11 @@ use utoipa_axum::routes;
 use crate::state::SharedState;
 
 pub fn build_routes() -> OpenApiRouter<SharedState> {
-    OpenApiRouter::default()
-        .routes(routes!(
-            rider::create_message,
-            rider::list_messages,
-            rider::delete_thread
-        ))
-        .merge(build_admin_routes())
+    OpenApiRouter::default().routes(routes!(
+        rider::create_message,
+        rider::list_messages,
+        rider::delete_thread
+    ))
 }
 
 pub fn build_admin_routes() -> OpenApiRouter<SharedState> {
