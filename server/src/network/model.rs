@@ -4,8 +4,10 @@ use chrono::{DateTime, Utc};
 use serde::Serialize;
 use utoipa::ToSchema;
 
+use crate::timetable::Schedule;
+
 /// Stops, lines and poles of the whole city.
-#[derive(Debug, Serialize, ToSchema)]
+#[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Network {
     /// Hash of the stops, lines and poles.
@@ -18,6 +20,9 @@ pub struct Network {
     pub bus_lines: Vec<BusLine>,
     /// Ordered by number.
     pub bus_poles: Vec<BusPole>,
+    /// Served stop by stop, and not part of `version`.
+    #[serde(skip)]
+    pub schedule: Schedule,
 }
 
 /// `A` runs south to Mago de Oz and `B` north to Avenida de la Academia.
@@ -112,6 +117,14 @@ pub struct BusPole {
     pub line_ids: Vec<String>,
 }
 
+impl TramStop {
+    pub fn has_platform(&self, platform_id: &str) -> bool {
+        self.platforms
+            .iter()
+            .any(|platform| platform.id == platform_id)
+    }
+}
+
 impl Network {
     pub fn find_tram_stop(&self, id: &str) -> Option<&TramStop> {
         self.tram_stops.iter().find(|stop| stop.id == id)
@@ -124,12 +137,19 @@ impl Network {
             .find(|platform| platform.id == id)
     }
 
+    pub fn find_stop_of_platform(&self, platform_id: &str) -> Option<&TramStop> {
+        self.tram_stops
+            .iter()
+            .find(|stop| stop.has_platform(platform_id))
+    }
+
     pub fn find_bus_pole(&self, id: &str) -> Option<&BusPole> {
         let number: u32 = id.parse().ok()?;
         let index = self
             .bus_poles
             .binary_search_by_key(&number, |pole| pole.number)
             .ok()?;
-        Some(&self.bus_poles[index])
+        // `0688` and `+688` parse to the same number but are not ids.
+        Some(&self.bus_poles[index]).filter(|pole| pole.id == id)
     }
 }

@@ -15,6 +15,7 @@ use super::{Network, import_network};
 use crate::clock::SharedClock;
 use crate::error::ApiError;
 use crate::prepared_response::PreparedResponse;
+use crate::timetable::TimetableResponses;
 use crate::upstream::cache::SourceStatus;
 use crate::upstream::client::UpstreamClient;
 use crate::upstream::run_with_timeout;
@@ -25,10 +26,11 @@ const DOWNLOAD_TIMEOUT: Duration = Duration::from_mins(2);
 const MAX_ARCHIVE_BYTES: usize = 32 * 1024 * 1024;
 const SHARED_MAX_AGE_S: u32 = 300;
 
-/// An immutable network with its response. A refresh replaces it as a whole.
+/// An immutable network with its responses. A refresh replaces it as a whole.
 pub struct NetworkSnapshot {
     pub network: Network,
     pub response: PreparedResponse,
+    pub timetables: TimetableResponses,
 }
 
 pub struct NetworkStore {
@@ -152,7 +154,11 @@ impl NetworkStore {
         let import = tokio::task::spawn_blocking(move || {
             let network = import_network(&content, fetched_at).context("invalid GTFS file")?;
             let response = PreparedResponse::new(&network, SHARED_MAX_AGE_S)?;
-            anyhow::Ok(NetworkSnapshot { network, response })
+            anyhow::Ok(NetworkSnapshot {
+                network,
+                response,
+                timetables: TimetableResponses::default(),
+            })
         });
         let snapshot = import.await??;
         tracing::info!(

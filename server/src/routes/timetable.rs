@@ -1,10 +1,14 @@
+use axum::extract::State;
 use axum::response::Response;
 use serde::Deserialize;
 use utoipa::{IntoParams, ToSchema};
 
 use super::extract::ApiQuery;
 use crate::error::{ApiError, ErrorResponse};
+use crate::prepared_response::Negotiation;
+use crate::state::SharedState;
 use crate::timetable::Timetable;
+use crate::upstream::gtfs::RouteType;
 
 #[derive(Clone, Copy, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -38,8 +42,23 @@ pub struct TimetableQuery {
     )
 )]
 pub async fn get_timetable(
+    State(state): State<SharedState>,
     ApiQuery(query): ApiQuery<TimetableQuery>,
+    negotiation: Negotiation,
 ) -> Result<Response, ApiError> {
-    drop((query.mode, query.stop_id));
-    Err(ApiError::NetworkUnavailable)
+    let snapshot = state.network.get_snapshot()?;
+    let route_type = match query.mode {
+        TimetableMode::Tram => RouteType::Tram,
+        TimetableMode::Bus => RouteType::Bus,
+    };
+    let response = snapshot
+        .timetables
+        .get(
+            &snapshot.network,
+            route_type,
+            query.stop_id,
+            state.clock.now(),
+        )
+        .await?;
+    Ok(response.respond(&negotiation))
 }

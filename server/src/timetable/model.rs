@@ -32,7 +32,8 @@ pub struct TimetableDay {
     pub date: NaiveDate,
     /// The date of the published timetable whose trips were used.
     pub reference_date: NaiveDate,
-    /// `date` is outside the published timetable, so the figures are those usual on its weekday.
+    /// The published timetable has no trips of the line on `date`, so
+    /// the figures are those usual on its weekday.
     pub is_expired: bool,
     pub first_departure: DateTime<Utc>,
     pub last_departure: DateTime<Utc>,

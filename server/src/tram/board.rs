@@ -5,9 +5,10 @@ use std::collections::{BTreeSet, HashMap};
 use chrono::{DateTime, TimeDelta, Utc};
 
 use super::EstimateSource;
+use super::continuation::continue_headway;
 use super::destination::DestinationResolver;
 use super::reconstruction::{PlatformObservation, Tram, reconstruct_arrivals};
-use crate::network::{TramDirection, TramPlatform, TramStop};
+use crate::network::{Network, TramDirection, TramPlatform, TramStop};
 use crate::upstream::UpstreamError;
 use crate::upstream::tram::PlatformReport;
 
@@ -22,14 +23,25 @@ pub struct StopBoard {
 }
 
 pub fn build_boards(
-    stops: &[TramStop],
+    network: &Network,
     reports: &HashMap<String, PlatformReport>,
     now: DateTime<Utc>,
 ) -> Result<Vec<StopBoard>, UpstreamError> {
+    let stops = &network.tram_stops;
+    let horizon = now + PROJECTION_HORIZON;
     let mut trams_by_platform = HashMap::new();
     for direction in [TramDirection::A, TramDirection::B] {
         let platforms = list_platforms(stops, direction);
-        let arrivals = reconstruct_arrivals(observe_platforms(&platforms, reports), now);
+        let mut arrivals = reconstruct_arrivals(observe_platforms(&platforms, reports), now);
+        continue_headway(&platforms, &mut arrivals, horizon, |platform| {
+            network
+                .find_stop_of_platform(&platform.id)
+                .map_or_else(Vec::new, |stop| {
+                    network
+                        .schedule
+                        .list_tram_service_periods(&stop.id, direction, now)
+                })
+        });
         trams_by_platform.extend(
             platforms
                 .iter()
@@ -61,9 +73,8 @@ pub fn build_boards(
                 .remove(&(platform.direction, &platform.id))
                 .into_iter()
                 .flatten();
-            let listed_trams = trams.filter(|tram| {
-                tram.source == EstimateSource::Live || tram.eta <= now + PROJECTION_HORIZON
-            });
+            let listed_trams =
+                trams.filter(|tram| tram.source == EstimateSource::Live || tram.eta <= horizon);
             board
                 .trams
                 .extend(listed_trams.map(|tram| (platform.direction, tram)));

@@ -1,6 +1,7 @@
 //! Tram arrivals: the city's estimates, extended by projecting each tram down the line.
 
 mod board;
+mod continuation;
 mod destination;
 mod model;
 pub mod reconstruction;

@@ -35,7 +35,7 @@ pub struct TramArrival {
 }
 
 /// `live` is the city's own estimate; `projected` adds scheduled running time to an estimate
-/// for an earlier stop.
+/// for an earlier stop, or the observed headway to the last known tram.
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 pub enum EstimateSource {

@@ -59,7 +59,7 @@ impl Source for TramSource {
         let snapshot = self.network.get_snapshot()?;
         let now = self.clock.now();
         let reports = fetch_platform_reports(&self.city_api, now).await?;
-        build_boards(&snapshot.network.tram_stops, &reports, now)
+        build_boards(&snapshot.network, &reports, now)
     }
 
     fn render(&self, snapshot: &Snapshot<Self::Data>) -> anyhow::Result<TramResponses> {

@@ -1,10 +1,9 @@
-use chrono::DateTime;
 use cierzo_server::network::import_network;
 
-use crate::support::GtfsBuilder;
+use crate::support::{GtfsBuilder, START_TIME};
 
 fn import_version(archive: &[u8]) -> anyhow::Result<String> {
-    import_network(archive, DateTime::UNIX_EPOCH).map(|network| network.version)
+    import_network(archive, START_TIME.parse().unwrap()).map(|network| network.version)
 }
 
 #[track_caller]

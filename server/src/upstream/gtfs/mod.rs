@@ -2,11 +2,13 @@
 //!
 //! A [`Feed`] exists only during an import; the server keeps what it derives from it.
 
+mod calendar;
 mod parser;
 mod table;
 
-use std::collections::HashMap;
+use std::collections::{BTreeSet, HashMap};
 
+use chrono::NaiveDate;
 pub use parser::parse_feed;
 
 use crate::walk::Point;
@@ -14,6 +16,7 @@ use crate::walk::Point;
 pub struct Feed {
     pub stops: Vec<Stop>,
     pub routes: Vec<Route>,
+    pub services: Vec<Service>,
     pub trips: Vec<Trip>,
     pub shapes: HashMap<String, Vec<Point>>,
     /// Ordered by trip, then by sequence.
@@ -38,7 +41,7 @@ pub struct Stop {
     pub position: Point,
 }
 
-#[derive(Clone, Copy, PartialEq, Eq)]
+#[derive(Clone, Copy, PartialEq, Eq, PartialOrd, Ord, Hash)]
 pub enum RouteType {
     Tram,
     Bus,
@@ -52,8 +55,17 @@ pub struct Route {
     pub color: Option<String>,
 }
 
+#[derive(Default)]
+pub struct Service {
+    pub dates: BTreeSet<NaiveDate>,
+    /// The dates that `calendar_dates.txt` removes.
+    pub cancelled_dates: Vec<NaiveDate>,
+}
+
 pub struct Trip {
     pub route_index: usize,
+    /// `None` when the calendar does not define the trip's service.
+    pub service_index: Option<u16>,
     pub direction: u8,
     pub headsign: Box<str>,
     pub shape_id: Box<str>,

@@ -3,15 +3,15 @@
 use std::collections::HashMap;
 
 use anyhow::{Context, ensure};
+use chrono::NaiveDate;
 
+use super::calendar::read_services;
 use super::table::Column::{Optional, Required};
-use super::table::{Archive, Table, parse_field};
-use super::{Feed, Route, RouteType, Stop, StopTime, Trip};
+use super::table::{Archive, IndexedRows, MEGABYTE, Table, parse_field};
+use super::{Feed, Route, RouteType, Service, Stop, StopTime, Trip};
 use crate::text::collapse_whitespace;
 use crate::upstream::is_within_city;
 use crate::walk::Point;
-
-const MEGABYTE: u64 = 1024 * 1024;
 
 const STOPS: Table<5> = Table {
     file_name: "stops.txt",
@@ -37,12 +37,13 @@ const ROUTES: Table<5> = Table {
     max_rows: 2_000,
     max_bytes: MEGABYTE,
 };
-const TRIPS: Table<5> = Table {
+const TRIPS: Table<6> = Table {
     file_name: "trips.txt",
     // GTFS makes direction_id optional, but without it every line would lose one direction.
     columns: [
         Required("trip_id"),
         Required("route_id"),
+        Required("service_id"),
         Required("direction_id"),
         Optional("trip_headsign"),
         Optional("shape_id"),
@@ -74,38 +75,20 @@ const SHAPES: Table<4> = Table {
     max_bytes: 32 * MEGABYTE,
 };
 
-/// The rows of a table and the index of each by its GTFS id.
-struct IndexedRows<T> {
-    rows: Vec<T>,
-    indices: HashMap<Box<str>, usize>,
-}
-
-impl<T> IndexedRows<T> {
-    fn new() -> Self {
-        Self {
-            rows: Vec::new(),
-            indices: HashMap::new(),
-        }
-    }
-
-    fn insert(&mut self, id: &str, row: T) {
-        self.indices.insert(id.into(), self.rows.len());
-        self.rows.push(row);
-    }
-}
-
 /// Parses a GTFS ZIP file. Stops outside the city and routes of other modes are omitted, with
 /// the rows that refer to them.
-pub fn parse_feed(content: &[u8]) -> anyhow::Result<Feed> {
+pub fn parse_feed(content: &[u8], import_date: NaiveDate) -> anyhow::Result<Feed> {
     let mut archive = Archive::open(content)?;
     let stops = read_stops(&mut archive)?;
     let routes = read_routes(&mut archive)?;
-    let trips = read_trips(&mut archive, &routes)?;
+    let services = read_services(&mut archive, import_date)?;
+    let trips = read_trips(&mut archive, &routes, &services)?;
     Ok(Feed {
         shapes: read_shapes(&mut archive)?,
         stop_times: read_stop_times(&mut archive, &trips, &stops)?,
         stops: stops.rows,
         routes: routes.rows,
+        services: services.rows,
         trips: trips.rows,
     })
 }
@@ -156,16 +139,19 @@ fn read_routes(archive: &mut Archive) -> anyhow::Result<IndexedRows<Route>> {
 fn read_trips(
     archive: &mut Archive,
     routes: &IndexedRows<Route>,
+    services: &IndexedRows<Service>,
 ) -> anyhow::Result<IndexedRows<Trip>> {
     let mut trips = IndexedRows::new();
     archive.read_table(
         &TRIPS,
-        |[id, route_id, direction_id, headsign, shape_id]| {
+        |[id, route_id, service_id, direction_id, headsign, shape_id]| {
             if let Some(&route_index) = routes.indices.get(route_id) {
+                let service_index = services.indices.get(service_id).copied().map(u16::try_from);
                 trips.insert(
                     id,
                     Trip {
                         route_index,
+                        service_index: service_index.transpose().context("too many services")?,
                         direction: u8::from(direction_id == "1"),
                         headsign: headsign.into(),
                         shape_id: shape_id.into(),

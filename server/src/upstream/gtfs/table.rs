@@ -1,5 +1,6 @@
 //! Streams the CSV files of a GTFS archive within size limits.
 
+use std::collections::HashMap;
 use std::io::{Cursor, Read, Take};
 use std::str::FromStr;
 
@@ -7,6 +8,7 @@ use anyhow::{Context, anyhow, ensure};
 use csv::{Reader, ReaderBuilder, StringRecord};
 use zip::ZipArchive;
 
+pub const MEGABYTE: u64 = 1024 * 1024;
 /// Includes the CSV reader's read-ahead buffer.
 const MAX_ROW_BYTES: u64 = 64 * 1024;
 
@@ -24,6 +26,26 @@ pub enum Column {
     Required(&'static str),
     /// Reads as an empty string when the file lacks it.
     Optional(&'static str),
+}
+
+/// The rows of a table and the index of each by its GTFS id.
+pub struct IndexedRows<T> {
+    pub rows: Vec<T>,
+    pub indices: HashMap<Box<str>, usize>,
+}
+
+impl<T> IndexedRows<T> {
+    pub fn new() -> Self {
+        Self {
+            rows: Vec::new(),
+            indices: HashMap::new(),
+        }
+    }
+
+    pub fn insert(&mut self, id: &str, row: T) {
+        self.indices.insert(id.into(), self.rows.len());
+        self.rows.push(row);
+    }
 }
 
 pub struct Archive<'a>(ZipArchive<Cursor<&'a [u8]>>);

@@ -34,6 +34,10 @@ shuttle,C1,Lanzadera,,704,
 day,21,Ribera - Siglo XXI,,704,978685
 unused,CEM,Cementerio,,704,000000
 ";
+const CALENDAR: &str =
+    "service_id,monday,tuesday,wednesday,thursday,friday,saturday,sunday,start_date,end_date
+daily,1,1,1,1,1,1,1,20270101,20271231
+";
 
 /// A small synthetic GTFS file in the operators' format, along the street fixture.
 pub struct GtfsBuilder {
@@ -51,6 +55,7 @@ impl GtfsBuilder {
         let files = [
             ("stops.txt", stops.as_str()),
             ("routes.txt", ROUTES),
+            ("calendar.txt", CALENDAR),
             (
                 "trips.txt",
                 "route_id,service_id,trip_id,trip_headsign,direction_id,shape_id\n",
