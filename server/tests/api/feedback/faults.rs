@@ -1,0 +1,141 @@
+//! A killed process, and a database that is locked or read-only.
+
+use std::process::Stdio;
+
+use serde_json::Value;
+use sqlx::{Connection, SqliteConnection};
+use tokio::io::{AsyncBufReadExt, BufReader};
+use tokio::process::{Child, Command};
+use tokio::sync::mpsc;
+use uuid::Uuid;
+
+use super::client::{THREAD_ID, build_message};
+use crate::support::{STREET_FIXTURE_PATH, TestApp, TramFeedBuilder};
+
+/// Runs `statement` on a separate connection, which holds its locks until it is closed.
+async fn hold_transaction(app: &TestApp, statement: &'static str) -> SqliteConnection {
+    let mut connection = SqliteConnection::connect(&app.state.config.database_url)
+        .await
+        .unwrap();
+    sqlx::raw_sql(statement)
+        .execute(&mut connection)
+        .await
+        .unwrap();
+    connection
+}
+
+/// Uses `mode=ro`, because file permissions do not restrict tests that run as root.
+async fn start_read_only() -> TestApp {
+    let app = TestApp::start().await;
+    let flag = format!("--database-url={}?mode=ro", app.state.config.database_url);
+    app.restart(&[&flag]).await
+}
+
+async fn assert_only_feedback_fails(app: &TestApp) {
+    app.mock_tram_feed(TramFeedBuilder::new()).await;
+    let message = build_message(THREAD_ID, "hello");
+    let (response, arrivals) = tokio::join!(
+        app.post_message(&message),
+        app.get("/tram/arrivals?stopId=1301")
+    );
+    response.assert_error(503, "database_unavailable");
+    assert_eq!(response.get_header("retry-after"), Some("30"));
+    assert_eq!(arrivals.status, 200);
+}
+
+#[tokio::test]
+async fn locked_database_fails_feedback_but_not_arrivals() {
+    let app = TestApp::start().await;
+    let _connection = hold_transaction(&app, "BEGIN IMMEDIATE").await;
+    assert_only_feedback_fails(&app).await;
+}
+
+#[tokio::test]
+async fn read_only_database_fails_feedback_but_not_arrivals() {
+    assert_only_feedback_fails(&start_read_only().await).await;
+}
+
+#[tokio::test]
+async fn feedback_recovers_when_the_lock_is_released() {
+    let app = TestApp::start().await;
+    let connection = hold_transaction(&app, "BEGIN IMMEDIATE").await;
+    let message = build_message(THREAD_ID, "hello");
+    assert_eq!(app.post_message(&message).await.status, 503);
+    connection.close().await.unwrap();
+    assert_eq!(app.post_message(&message).await.status, 201);
+}
+
+#[tokio::test]
+async fn delete_is_not_acknowledged_while_a_reader_keeps_the_rows_in_the_log() {
+    let app = TestApp::start().await;
+    app.add_message(THREAD_ID, "hello").await;
+    let _connection = hold_transaction(&app, "BEGIN; SELECT * FROM feedback_messages").await;
+    app.delete_thread(THREAD_ID)
+        .await
+        .assert_error(503, "database_unavailable");
+}
+
+/// Starts the binary on the database and mock sources of `app`, and returns its base URL.
+async fn spawn_server(app: &TestApp) -> (Child, String) {
+    let config = &app.state.config;
+    let mut child = Command::new(env!("CARGO_BIN_EXE_cierzo-server"))
+        .env_clear()
+        .arg("--listen-address=127.0.0.1:0")
+        .args(["--database-url", &config.database_url])
+        .args(["--city-api-url", config.city_api_url.as_str()])
+        .args(["--gbfs-url", config.gbfs_url.as_str()])
+        .args(["--gtfs-url", config.gtfs_url.as_str()])
+        .args(["--street-data-path", STREET_FIXTURE_PATH])
+        .kill_on_drop(true)
+        .stdout(Stdio::piped())
+        .spawn()
+        .unwrap();
+    let mut lines = BufReader::new(child.stdout.as_mut().unwrap()).lines();
+    while let Some(line) = lines.next_line().await.unwrap() {
+        if let Some((_, base_url)) = line.split_once("listening on ") {
+            return (child, base_url.to_owned());
+        }
+    }
+    panic!("the server exited before listening");
+}
+
+/// Posts until a request fails, and reports each acknowledged message.
+async fn write_messages(
+    base_url: String,
+    acknowledgements: mpsc::UnboundedSender<Value>,
+) -> reqwest::Result<()> {
+    let client = reqwest::Client::new();
+    loop {
+        let message = build_message(Uuid::new_v4(), &"a".repeat(2000));
+        let request = client.post(format!("{base_url}/feedback")).json(&message);
+        request.send().await?.error_for_status()?;
+        acknowledgements.send(message).unwrap();
+    }
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn sigkill_during_writes_loses_no_acknowledged_message() {
+    const MESSAGES_BEFORE_KILL: usize = 40;
+    let app = TestApp::start().await;
+    app.state.database.close().await;
+    let (mut child, base_url) = spawn_server(&app).await;
+    let (sender, mut receiver) = mpsc::unbounded_channel();
+    for sender in vec![sender; 4] {
+        tokio::spawn(write_messages(base_url.clone(), sender));
+    }
+
+    let mut acknowledged = Vec::new();
+    while let Some(message) = receiver.recv().await {
+        acknowledged.push(message);
+        if acknowledged.len() == MESSAGES_BEFORE_KILL {
+            child.kill().await.unwrap();
+        }
+    }
+
+    assert!(acknowledged.len() >= MESSAGES_BEFORE_KILL);
+    let app = app.restart(&[]).await;
+    for message in acknowledged {
+        let thread_id = message["threadId"].as_str().unwrap().parse().unwrap();
+        assert_eq!(app.list_bodies(thread_id).await, [message["body"].clone()]);
+    }
+}
