@@ -6,6 +6,7 @@ export const BIKE_RESOURCES = ['bikes', 'docks'] as const;
 export type BikeResource = (typeof BIKE_RESOURCES)[number];
 
 export const ALTERNATIVE_RADIUS_METERS = 2000;
+export const LISTED_STATION_COUNT = 3;
 
 /** A station that neither rents nor takes returns is of no use, whatever its status says. */
 export function isActiveStation(station: BikeStation): boolean {

@@ -24,6 +24,7 @@ export interface Bounds {
 
 export const TILE_SIZE = 256;
 export const CITY_CAMERA: Camera = { lat: 41.6515, lon: -0.8855, zoom: 13.5 };
+export const NEIGHBORHOOD_ZOOM = 15;
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 /** Keeps a single point, or a tight group, from filling the view with one building. */

@@ -5,7 +5,9 @@ import type { Coordinates } from '@/domain/geo';
 import { fitCamera } from '@/domain/mapCamera';
 import { useServices } from '@/providers/ServicesContext';
 import type { MapMarker, MapRoute } from '@/services/mapTypes';
+import { MAP_COLORS, useMapScheme } from '@/theme/mapColors';
 
+import { createOutlinedRoutes } from './createOutlinedRoutes';
 import { MapPreviewCard, useMapPreviewSize } from './MapPreviewCard';
 import { MarkerSymbol } from './MarkerSymbol';
 
@@ -24,6 +26,7 @@ export function RouteMapCard({ color, shape, poles, onPress }: RouteMapCardProps
   const { t } = useTranslation();
   const { MapView } = useServices();
   const size = useMapPreviewSize();
+  const mapColors = MAP_COLORS[useMapScheme()];
   const camera = fitCamera([...poles, ...shape.map(([lat, lon]) => ({ lat, lon }))], size, ROUTE_PADDING);
   // A loop visits a pole twice, so the index is the id.
   const markers = poles.map(({ lat, lon }, index): MapMarker => {
@@ -37,7 +40,7 @@ export function RouteMapCard({ color, shape, poles, onPress }: RouteMapCardProps
         camera={camera}
         size={size}
         markers={markers}
-        routes={[{ id: 'route', color, width: 4, shape }]}
+        routes={createOutlinedRoutes([shape], color, mapColors)}
         MarkerSymbol={MarkerSymbol}
       />
     </MapPreviewCard>

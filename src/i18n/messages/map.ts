@@ -5,11 +5,10 @@ export const en = {
   zoomIn: 'Zoom in',
   openRoute: 'Open the route on the map',
   busTitle: 'Bus map',
-  searchPoles: 'Pole number or street',
   allLines: 'All lines',
   line: 'Line {{code}}, {{name}}',
   pole: 'Pole {{number}}, {{street}}',
-  poleCluster: '{{count}} poles',
+  poleCount: '{{count}} poles',
 };
 
 export const es: typeof en = {
@@ -19,9 +18,8 @@ export const es: typeof en = {
   zoomIn: 'Acercar',
   openRoute: 'Abrir el recorrido en el mapa',
   busTitle: 'Mapa del bus',
-  searchPoles: 'Número de poste o calle',
   allLines: 'Todas las líneas',
   line: 'Línea {{code}}, {{name}}',
   pole: 'Poste {{number}}, {{street}}',
-  poleCluster: '{{count}} postes',
+  poleCount: '{{count}} postes',
 };

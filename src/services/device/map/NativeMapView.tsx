@@ -1,3 +1,99 @@
-export function NativeMapView(): null {
-  return null;
+import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import MapView, { Polyline, type Region } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { getBounds, getZoomForSpan, type Camera, type Size } from '@/domain/mapCamera';
+import { MAP_COLORS, useMapScheme } from '@/theme/mapColors';
+
+import type { MapRoute, MapViewProps } from '../../mapTypes';
+import { GOOGLE_MAP_STYLES } from './googleMapStyles';
+import { NativeMarker } from './NativeMarker';
+
+const CAMERA_ANIMATION_MS = 350;
+
+/** Apple Maps has no zoom levels, so the camera is a region. It is at most square: the width sets the zoom. */
+function toRegion(camera: Camera, { width, height }: Size): Region {
+  const { west, south, east, north } = getBounds(camera, { width, height: Math.min(width, height) });
+  return {
+    latitude: camera.lat,
+    longitude: camera.lon,
+    latitudeDelta: north - south,
+    longitudeDelta: east - west,
+  };
+}
+
+const NativeRoute = memo(function NativeRoute(props: MapRoute & { zIndex: number }): ReactElement {
+  const { shape, color, width, zIndex } = props;
+  return (
+    <Polyline
+      coordinates={shape.map(([latitude, longitude]) => ({ latitude, longitude }))}
+      strokeColor={color}
+      strokeWidth={width}
+      zIndex={zIndex}
+    />
+  );
+});
+
+/** Apple Maps on iOS and Google Maps on Android. The provider learns the viewport and nothing else. */
+export function NativeMapView(props: MapViewProps): ReactElement {
+  const { camera, size, markers, routes, MarkerSymbol, onCameraChange, onMarkerPress } = props;
+  const scheme = useMapScheme();
+  const isMotionReduced = useReducedMotion();
+  const map = useRef<MapView>(null);
+  const shownCamera = useRef(camera);
+  const [initialRegion] = useState(() => toRegion(camera, size));
+  const [isReady, setIsReady] = useState(false);
+  const isInteractive = onCameraChange !== undefined;
+
+  // A new callback on each render would render every marker.
+  const latestOnMarkerPress = useRef(onMarkerPress);
+  useEffect(() => {
+    latestOnMarkerPress.current = onMarkerPress;
+  });
+  const pressMarker = useCallback((markerId: string) => latestOnMarkerPress.current?.(markerId), []);
+
+  useEffect(() => {
+    if (!isReady || camera === shownCamera.current) return;
+    shownCamera.current = camera;
+    map.current?.animateToRegion(toRegion(camera, size), isMotionReduced ? 0 : CAMERA_ANIMATION_MS);
+  }, [camera, size, isReady, isMotionReduced]);
+
+  const reportRegion = ({ latitude, longitude, longitudeDelta }: Region): void => {
+    // Before its first layout, Google Maps reports an empty region.
+    if (!isReady || !onCameraChange || longitudeDelta <= 0) return;
+    shownCamera.current = { lat: latitude, lon: longitude, zoom: getZoomForSpan(longitudeDelta, size.width) };
+    onCameraChange(shownCamera.current);
+  };
+
+  return (
+    <MapView
+      ref={map}
+      style={StyleSheet.absoluteFill}
+      initialRegion={initialRegion}
+      onMapReady={() => setIsReady(true)}
+      onRegionChangeComplete={reportRegion}
+      userInterfaceStyle={scheme}
+      customMapStyle={GOOGLE_MAP_STYLES[scheme]}
+      loadingBackgroundColor={MAP_COLORS[scheme].land}
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      // The rider is one of `markers`, so the provider's own location service stays off.
+      showsUserLocation={false}
+      showsMyLocationButton={false}
+      showsPointsOfInterests={false}
+      showsIndoors={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+    >
+      {routes.map((route, index) => (
+        <NativeRoute key={route.id} {...route} zIndex={index} />
+      ))}
+      {markers.map((marker) => (
+        <NativeMarker key={marker.id} {...marker} MarkerSymbol={MarkerSymbol} onPress={pressMarker} />
+      ))}
+    </MapView>
+  );
 }
