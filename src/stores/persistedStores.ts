@@ -1,6 +1,7 @@
 import { useClockOffsetStore } from './clockStore';
+import type { PersistedStore } from './createPersistedStore';
 import { useDirectionStore } from './directionStore';
-import { useFeedbackStore } from './feedbackStore';
+import { eraseThread, useFeedbackDraftStore, useFeedbackStore } from './feedbackStore';
 import { useNoticeStore } from './noticeStore';
 import { usePinStore } from './pinStore';
 import { useSavedLineStore } from './savedLineStore';
@@ -12,6 +13,7 @@ import { useWidgetStore } from './widgetStore';
 const PERSISTED_STORES = [
   useClockOffsetStore,
   useDirectionStore,
+  useFeedbackDraftStore,
   useFeedbackStore,
   useNoticeStore,
   usePinStore,
@@ -25,4 +27,17 @@ const PERSISTED_STORES = [
 /** Reads every store from the phone's storage. A store that cannot be read keeps its defaults. */
 export async function hydrateStores(): Promise<void> {
   await Promise.all(PERSISTED_STORES.map((store) => store.persist.rehydrate()));
+}
+
+function resetStore<State>(store: PersistedStore<State>, keptFields?: Partial<State>): void {
+  store.setState({ ...store.getInitialState(), ...keptFields });
+}
+
+/** Returns every store to its defaults, without showing the welcome screen again. */
+export function eraseStores(): void {
+  for (const store of PERSISTED_STORES) {
+    if (store === useFeedbackStore) eraseThread();
+    else if (store === useSettingsStore) resetStore(useSettingsStore, { hasCompletedOnboarding: true });
+    else resetStore(store as PersistedStore<object>);
+  }
 }

@@ -1,6 +1,6 @@
 import { number, object, string } from 'yup';
 
-import { insertPin, PIN_LABELS, type PinnedStop } from '@/domain/pins';
+import { insertPin, PIN_LABELS, type PinLabel, type PinnedStop } from '@/domain/pins';
 
 import { createPersistedStore } from './createPersistedStore';
 import { createListParser } from './storedFields';
@@ -30,4 +30,10 @@ export function addPin(pin: PinnedStop): void {
 
 export function removePin(pinId: string): void {
   usePinStore.setState(({ pins }) => ({ pins: pins.filter(({ id }) => id !== pinId) }));
+}
+
+export function relabelPin(pinId: string, label: PinLabel): void {
+  usePinStore.setState(({ pins }) => ({
+    pins: pins.map((pin) => (pin.id === pinId ? { ...pin, label } : pin)),
+  }));
 }

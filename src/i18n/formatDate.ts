@@ -1,0 +1,11 @@
+const LOCALES: Record<string, string> = { en: 'en-GB', es: 'es-ES' };
+
+/** "15 January 2027" or "15 de enero de 2027", in the city's time zone. */
+export function formatLongDate(language: string, instant: string): string {
+  return new Date(instant).toLocaleDateString(LOCALES[language], {
+    timeZone: 'Europe/Madrid',
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+  });
+}
