@@ -21,6 +21,7 @@ export function AppearanceSection(): ReactElement {
         </SettingField>
         <SettingField title={t('settings.language.title')}>
           <SegmentedControl
+            isInset
             options={LANGUAGE_SETTINGS.map((value) => ({ value, label: t(`settings.language.${value}`) }))}
             value={selectedLanguage}
             onChange={(language) => updateSettings({ language })}

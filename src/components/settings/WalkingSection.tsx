@@ -25,6 +25,7 @@ export function WalkingSection(): ReactElement {
           detail={t('settings.pace.detail', { meters: METERS_PER_MINUTE[pace] })}
         >
           <SegmentedControl
+            isInset
             options={WALKING_PACES.map((value) => ({ value, label: t(`settings.pace.${value}`) }))}
             value={pace}
             onChange={(walkingPace) => updateSettings({ walkingPace })}
