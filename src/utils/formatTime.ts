@@ -1,7 +1,7 @@
 import { HOUR_MS } from './duration';
 
 /** Clock times match the displays at the stops, whatever the device's time zone. */
-const CITY_TIME_ZONE = 'Europe/Madrid';
+export const CITY_TIME_ZONE = 'Europe/Madrid';
 
 const clockTimeFormat = new Intl.DateTimeFormat('en-GB', {
   timeZone: CITY_TIME_ZONE,
