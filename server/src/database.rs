@@ -38,8 +38,12 @@ pub async fn open_database(database_url: &str) -> anyhow::Result<SqlitePool> {
     Ok(pool)
 }
 
-/// Empties the write-ahead log, which otherwise keeps earlier versions of deleted rows.
-pub async fn truncate_wal(pool: &SqlitePool) -> sqlx::Result<()> {
+/// Rebuilds the database file and empties the write-ahead log.
+///
+/// `secure_delete` alone misses the log, and the copies that a row leaves behind when SQLite
+/// moves it to another page.
+pub async fn purge_deleted_rows(pool: &SqlitePool) -> sqlx::Result<()> {
+    sqlx::query("VACUUM").execute(pool).await?;
     let is_blocked: bool = sqlx::query_scalar("PRAGMA wal_checkpoint(TRUNCATE)")
         .fetch_one(pool)
         .await?;

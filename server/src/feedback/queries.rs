@@ -169,11 +169,12 @@ pub async fn list_threads(
 }
 
 /// Deletes the messages of a thread and leaves a tombstone for each of the rider's.
+/// Returns whether the thread existed.
 pub async fn delete_thread(
     connection: &mut SqliteConnection,
     thread_id: Uuid,
     now: DateTime<Utc>,
-) -> Result<()> {
+) -> Result<bool> {
     let now = now.timestamp_millis();
     let query = sqlx::query!(
         "INSERT INTO feedback_tombstones (id, received_at, deleted_at)
@@ -186,8 +187,7 @@ pub async fn delete_thread(
         "DELETE FROM feedback_messages WHERE thread_id = ?",
         thread_id
     );
-    query.execute(connection).await?;
-    Ok(())
+    Ok(query.execute(connection).await?.rows_affected() > 0)
 }
 
 pub async fn has_tombstone(connection: &mut SqliteConnection, id: Uuid) -> Result<bool> {

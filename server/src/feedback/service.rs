@@ -4,6 +4,7 @@ use std::num::NonZeroU32;
 
 use chrono::{DateTime, TimeDelta, Utc};
 use sqlx::{SqlitePool, SqliteTransaction};
+use tokio::sync::Mutex;
 use uuid::Uuid;
 
 use super::rate_limit::check_rate_limits;
@@ -12,7 +13,7 @@ use super::{
     FeedbackContext, FeedbackMessage, FeedbackSender, FeedbackThreadPage, MessageBody, queries,
 };
 use crate::clock::SharedClock;
-use crate::database::truncate_wal;
+use crate::database::purge_deleted_rows;
 use crate::error::ApiError;
 
 const MAX_MESSAGES_PER_RESPONSE: u32 = 500;
@@ -26,11 +27,18 @@ const UNKNOWN_THREAD: ApiError = ApiError::UnknownId {
 pub struct FeedbackService {
     database: SqlitePool,
     clock: SharedClock,
+    /// Whether the database files may still hold deleted rows. True at start, because the
+    /// previous process may have ended between a deletion and its purge.
+    is_purge_pending: Mutex<bool>,
 }
 
 impl FeedbackService {
     pub fn new(database: SqlitePool, clock: SharedClock) -> Self {
-        Self { database, clock }
+        Self {
+            database,
+            clock,
+            is_purge_pending: Mutex::new(true),
+        }
     }
 
     pub async fn add_user_message(
@@ -142,11 +150,16 @@ impl FeedbackService {
 
     /// On success, neither the database file nor its write-ahead log holds the thread.
     pub async fn delete_thread(&self, thread_id: Uuid) -> Result<(), ApiError> {
+        let mut is_purge_pending = self.is_purge_pending.lock().await;
         let mut transaction = self.begin_write().await?;
-        queries::delete_thread(&mut transaction, thread_id, self.clock.now()).await?;
+        *is_purge_pending |=
+            queries::delete_thread(&mut transaction, thread_id, self.clock.now()).await?;
         transaction.commit().await?;
-        // Also when no row matched: this request may be the retry of one that failed here.
-        Ok(truncate_wal(&self.database).await?)
+        if *is_purge_pending {
+            purge_deleted_rows(&self.database).await?;
+            *is_purge_pending = false;
+        }
+        Ok(())
     }
 
     /// Takes the write lock at once, so that checks and `sent_at` hold until the commit.

@@ -71,6 +71,24 @@ async fn delete_leaves_no_text_or_thread_id_in_the_database_files() {
 }
 
 #[tokio::test]
+async fn retry_completes_a_deletion_that_a_reader_blocked() {
+    let app = TestApp::start().await;
+    app.add_message(THREAD_ID, "private text").await;
+    let mut reader = app.state.database.begin().await.unwrap();
+    sqlx::query("SELECT * FROM feedback_messages")
+        .fetch_all(&mut *reader)
+        .await
+        .unwrap();
+    app.delete_thread(THREAD_ID)
+        .await
+        .assert_error(503, "database_unavailable");
+    reader.rollback().await.unwrap();
+
+    assert_eq!(app.delete_thread(THREAD_ID).await.status, 204);
+    assert!(!contains_bytes(&read_database_files(&app), b"private text"));
+}
+
+#[tokio::test]
 async fn delayed_retry_does_not_restore_a_deleted_message() {
     let app = TestApp::start().await;
     let message = app.add_message(THREAD_ID, "hello").await;

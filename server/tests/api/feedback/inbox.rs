@@ -40,11 +40,10 @@ async fn pages_show_the_app_version() {
 
 #[tokio::test]
 async fn pages_show_times_in_europe_madrid() {
-    let (app, cookie) = start_signed_in().await;
+    let app = TestApp::start_with_admin().await;
     app.clock.set_time("2027-07-01T22:30:00Z");
     app.add_message(THREAD_ID, "summer").await;
-    app.clock.set_time(crate::support::START_TIME);
-    assert_pages_contain(&app, &cookie, "2 Jul 2027, 00:30").await;
+    assert_pages_contain(&app, &app.sign_in().await, "2 Jul 2027, 00:30").await;
 }
 
 #[tokio::test]
