@@ -2,6 +2,7 @@ import type { BusEstimate, BusEstimates, BusLine, BusPole } from '@/types/models
 
 import { getBoardingPoleIds, getPoleLines, type BusNetwork, type BusRoute, type SavedLine } from './busLines';
 import type { DepartureList } from './departureSummary';
+import type { TimetableKey } from './timetable';
 
 /** One row of a pole's board. */
 export interface BoardEntry extends BusRoute {
@@ -106,4 +107,8 @@ export function chooseFirstEntry(
 export function findRouteEntry(board: readonly BoardEntry[], route: BusRoute): BoardEntry | undefined {
   const entries = board.filter(({ poleId, lineId }) => poleId === route.poleId && lineId === route.lineId);
   return entries.find(({ dir }) => dir === route.dir) ?? entries[0];
+}
+
+export function getBusTimetableKey({ poleId, lineId, dir }: BusRoute): TimetableKey {
+  return { mode: 'bus', stopId: poleId, lineId, direction: String(dir) };
 }

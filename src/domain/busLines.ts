@@ -126,3 +126,12 @@ export function getNearbySavedLines(
     .sort((a, b) => a.order - b.order)
     .map(({ nearbyLine }) => nearbyLine);
 }
+
+/** The headsign, or the last pole's street on a line whose two directions share a headsign. */
+export function getDirectionName(network: BusNetwork, line: BusLine, direction: BusDirection): string {
+  const isAmbiguous = line.directions.some(
+    ({ dir, headsign }) => dir !== direction.dir && headsign === direction.headsign,
+  );
+  const terminus = isAmbiguous ? getDirectionPoles(network, direction).at(-1) : undefined;
+  return terminus?.street ?? direction.headsign;
+}

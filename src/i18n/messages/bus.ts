@@ -1,3 +1,79 @@
-export const en = {};
+export const en = {
+  map: 'Map',
+  alsoHere: 'Also at this pole',
+  fullBoard: 'Full board',
+  allLines: 'All lines',
+  noEstimate: 'No estimate',
+  thenMinutes: 'then {{minutes}} min',
+  noDepartures: {
+    title: 'No buses leave from here',
+    message: 'This pole is the end of the line. Choose another one to get on.',
+  },
+  board: {
+    updatedNow: 'Updated just now · times are estimates',
+    updatedAt: 'Updated at {{time}} · times are estimates',
+    timetableOnly: 'From the timetable, not live',
+    showOnMap: 'Show on the map',
+  },
+  lines: {
+    title: 'Lines',
+    count_one: '{{count}} line',
+    count_other: '{{count}} lines',
+    name: 'Line {{code}}',
+    spokenList_one: 'line {{codes}}',
+    spokenList_other: 'lines {{codes}}',
+    kinds: { day: 'Day', circular: 'Circular', night: 'Night' },
+    saved: 'My lines',
+    savedNearby: 'My lines nearby',
+    emptyTitle: 'Star the lines you ride',
+    emptyHint: 'They come first at every pole, with their next bus near you.',
+  },
+  line: {
+    poleCount_one: '{{count}} pole',
+    poleCount_other: '{{count}} poles',
+    loop: 'Loop',
+    nearest: 'Nearest',
+    unknown: "We can't find that line",
+    unknownHint: 'It may have changed its number or been withdrawn.',
+  },
+};
 
-export const es: typeof en = {};
+export const es: typeof en = {
+  map: 'Mapa',
+  alsoHere: 'También paran aquí',
+  fullBoard: 'Ver panel',
+  allLines: 'Ver líneas',
+  noEstimate: 'Sin estimación',
+  thenMinutes: 'el siguiente, en {{minutes}} min',
+  noDepartures: {
+    title: 'De aquí no sale ningún autobús',
+    message: 'Este poste es final de línea. Elige otro para subirte.',
+  },
+  board: {
+    updatedNow: 'Recién actualizado · los tiempos son estimados',
+    updatedAt: 'Actualizado a las {{time}} · los tiempos son estimados',
+    timetableOnly: 'Según el horario, no en tiempo real',
+    showOnMap: 'Ver en el mapa',
+  },
+  lines: {
+    title: 'Líneas',
+    count_one: '{{count}} línea',
+    count_other: '{{count}} líneas',
+    name: 'Línea {{code}}',
+    spokenList_one: 'línea {{codes}}',
+    spokenList_other: 'líneas {{codes}}',
+    kinds: { day: 'Diurnas', circular: 'Circulares', night: 'Búhos' },
+    saved: 'Mis líneas',
+    savedNearby: 'Mis líneas cerca',
+    emptyTitle: 'Guarda las líneas que coges',
+    emptyHint: 'Márcalas con la estrella y saldrán las primeras en cada poste.',
+  },
+  line: {
+    poleCount_one: '{{count}} parada',
+    poleCount_other: '{{count}} paradas',
+    loop: 'Recorrido circular',
+    nearest: 'La más cercana',
+    unknown: 'No encontramos esa línea',
+    unknownHint: 'Puede que haya cambiado de número o que ya no exista.',
+  },
+};

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import { getBusTimetableKey, type BoardEntry } from '@/domain/busBoard';
+import type { Countdown } from '@/domain/departures';
+import { summarizeDepartures } from '@/domain/departureSummary';
+import { formatSpokenCountdown, formatSpokenVehicle } from '@/i18n/formatDepartures';
+import { useColors } from '@/theme/theme';
+
+import { useClockSelector } from './useClockSelector';
+import { useSchedule } from './useSchedule';
+
+interface BusEntryStatus {
+  lineCode: string;
+  lineColor: string;
+  destination: string;
+  next: Countdown | undefined;
+  following: Countdown | undefined;
+  isStale: boolean;
+  /** Stands in for the figures when there is no `next`: the timetable, or "No estimate". */
+  fallbackText: string;
+  spokenLabel: string;
+}
+
+/** The badge of an entry. A code outside the network is grey. */
+export function useBusEntryBadge({ line, lineId }: BoardEntry): { lineCode: string; lineColor: string } {
+  const colors = useColors();
+  return { lineCode: line?.code ?? lineId, lineColor: line?.color ?? colors.secondaryText };
+}
+
+/** What a row or a chip says about one line at one pole. */
+export function useBusEntryStatus(entry: BoardEntry, isLoading: boolean): BusEntryStatus {
+  const { t } = useTranslation();
+  const badge = useBusEntryBadge(entry);
+  const schedule = useSchedule(getBusTimetableKey(entry));
+  const { countdowns, isStale } = useClockSelector((nowMs) => summarizeDepartures(entry.list, null, nowMs));
+  const [next, following] = countdowns;
+  const destination = next?.destination ?? entry.destination;
+
+  const vehicle = formatSpokenVehicle(t, { mode: 'bus', lineCode: badge.lineCode, destination });
+  const spokenFallback = isLoading ? t('common.loading') : (schedule?.spokenText ?? t('bus.noEstimate'));
+  const clauses = next
+    ? [
+        `${vehicle} ${formatSpokenCountdown(t, next)}`,
+        following && t('departures.then', { times: formatSpokenCountdown(t, following) }),
+      ]
+    : [vehicle, spokenFallback];
+
+  return {
+    ...badge,
+    destination,
+    next,
+    following,
+    isStale,
+    fallbackText: schedule?.text ?? t('bus.noEstimate'),
+    spokenLabel: clauses.filter(Boolean).join(', '),
+  };
+}
