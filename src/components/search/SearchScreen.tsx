@@ -7,7 +7,6 @@ import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import { PillButton } from '@/components/common/PillButton';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { ShortcutList } from '@/components/common/ShortcutList';
 import { CardScrollView } from '@/components/common/StackScreen';
@@ -63,22 +62,6 @@ export function SearchScreen<Item extends Candidate>(props: SearchScreenProps<It
     </View>
   );
 
-  const emptyState = isBlank ? (
-    <EmptyState
-      icon="map-search-outline"
-      title={t(`search.intro.${mode}`)}
-      message={t(`search.hint.${mode}`)}
-    />
-  ) : (
-    <EmptyState
-      icon="magnify-close"
-      title={t('search.noResults', { query: query.trim() })}
-      message={t(`search.hint.${mode}`)}
-    >
-      <PillButton label={t('search.clear')} onPress={() => changeQuery('')} />
-    </EmptyState>
-  );
-
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
       <LinearGradient colors={colors.gradient} style={[styles.header, { paddingTop: insets.top + 6 }]}>
@@ -100,7 +83,13 @@ export function SearchScreen<Item extends Candidate>(props: SearchScreenProps<It
               )}
             </View>
           }
-          ListEmptyComponent={emptyState}
+          ListEmptyComponent={
+            <EmptyState
+              icon={isBlank ? 'map-search-outline' : 'magnify-close'}
+              title={isBlank ? t(`search.intro.${mode}`) : t('search.noResults', { query: query.trim() })}
+              message={t(`search.hint.${mode}`)}
+            />
+          }
           maintainVisibleContentPosition={{ disabled: true }}
           automaticallyAdjustKeyboardInsets
           keyboardDismissMode="on-drag"
