@@ -4,7 +4,8 @@ use chrono::{DateTime, Utc};
 use sqlx::{Result, SqliteConnection};
 use uuid::Uuid;
 
-use super::{FeedbackContext, FeedbackMessage, FeedbackSender, FeedbackThread, TransportMode};
+use super::{FeedbackContext, FeedbackMessage, FeedbackSender, FeedbackThread};
+use crate::network::TransportMode;
 
 struct MessageRow {
     id: Uuid,

@@ -1,10 +1,20 @@
 //! The static network as the API publishes it.
 
 use chrono::{DateTime, Utc};
-use serde::Serialize;
+use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use crate::timetable::Schedule;
+
+#[derive(Clone, Copy, Debug, Default, Deserialize, Serialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(rename_all = "snake_case")]
+pub enum TransportMode {
+    #[default]
+    Tram,
+    Bus,
+    Bike,
+}
 
 /// Stops, lines and poles of the whole city.
 #[derive(Serialize, ToSchema)]

@@ -24,10 +24,11 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
 use crate::error::ApiError;
+use crate::network::TransportMode;
 use crate::state::SharedState;
 
 #[derive(OpenApi)]
-#[openapi(info(title = "Cierzo API"), components(schemas(walk::TransportMode)))]
+#[openapi(info(title = "Cierzo API"), components(schemas(TransportMode)))]
 struct ApiDocument;
 
 /// Routes that answer with a `PreparedResponse`. They carry nearly all traffic and have no

@@ -2,21 +2,13 @@ use axum::Json;
 use axum::extract::State;
 use chrono::TimeDelta;
 use serde::Deserialize;
-use utoipa::{IntoParams, ToSchema};
+use utoipa::IntoParams;
 
 use super::extract::ApiQuery;
 use crate::error::{ApiError, ErrorResponse};
+use crate::network::TransportMode;
 use crate::state::SharedState;
 use crate::walk::{Point, Walk};
-
-#[derive(Clone, Copy, Default, Deserialize, ToSchema)]
-#[serde(rename_all = "snake_case")]
-pub enum TransportMode {
-    #[default]
-    Tram,
-    Bus,
-    Bike,
-}
 
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]

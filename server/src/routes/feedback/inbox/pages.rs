@@ -8,8 +8,9 @@ use uuid::Uuid;
 
 use crate::error::ApiError;
 use crate::feedback::{
-    BodyError, FeedbackMessage, FeedbackSender, FeedbackThreadPage, MAX_BODY_LENGTH, TransportMode,
+    BodyError, FeedbackMessage, FeedbackSender, FeedbackThreadPage, MAX_BODY_LENGTH,
 };
+use crate::network::TransportMode;
 use crate::state::AppState;
 
 #[derive(Default, Template)]
