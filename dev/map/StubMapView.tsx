@@ -30,13 +30,9 @@ export function StubMapView(props: MapViewProps): ReactElement {
 
   const zoomFrom = ({ zoom }: Camera, delta: number): void =>
     onCameraChange?.({ ...camera, zoom: Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom + delta)) });
-  const gestureOptions = {
-    runOnJS: true,
-    enabled: onCameraChange !== undefined,
-    onBegin: () => setGestureStart(camera),
-  };
   const pan = usePanGesture({
-    ...gestureOptions,
+    runOnJS: true,
+    onBegin: () => setGestureStart(camera),
     maxPointers: 1,
     onUpdate: ({ translationX, translationY }) =>
       onCameraChange?.({
@@ -45,7 +41,8 @@ export function StubMapView(props: MapViewProps): ReactElement {
       }),
   });
   const pinch = usePinchGesture({
-    ...gestureOptions,
+    runOnJS: true,
+    onBegin: () => setGestureStart(camera),
     onUpdate: (event) => zoomFrom(gestureStart, Math.log2(event.scale)),
   });
   const gesture = useSimultaneousGestures(pan, pinch);
