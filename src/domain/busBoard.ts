@@ -1,16 +1,19 @@
-import type { BusEstimate, BusEstimates, BusLine, BusPole } from '@/types/models';
+import type { BusEstimates, BusLine, BusPole } from '@/types/models';
 
 import { getBoardingPoleIds, getPoleLines, type BusNetwork, type BusRoute, type SavedLine } from './busLines';
 import type { DepartureList } from './departureSummary';
 import type { TimetableKey } from './timetable';
 
+interface RouteWithDestination extends BusRoute {
+  destination: string;
+}
+
 /** One row of a pole's board. */
-export interface BoardEntry extends BusRoute {
+export interface BoardEntry extends RouteWithDestination {
   /** Unique within a board. */
   key: string;
   /** Undefined for a code that is not in the network, such as a special service. */
   line: BusLine | undefined;
-  destination: string;
   /** Null when there is no response for the pole. */
   list: DepartureList | null;
 }
@@ -41,12 +44,21 @@ function getFirstEtaMs({ list }: BoardEntry): number {
   return Math.min(...(list?.departures ?? []).map(({ etaMs }) => etaMs));
 }
 
-export function hasEstimate(entry: BoardEntry): boolean {
+function hasEstimate(entry: BoardEntry): boolean {
   return getFirstEtaMs(entry) < Infinity;
 }
 
 function isNightLine({ line }: BoardEntry): boolean {
   return line?.kind === 'night';
+}
+
+/** The directions that depart from `pole`, in the order of its lines. */
+export function getScheduledRoutes(network: BusNetwork, pole: BusPole): RouteWithDestination[] {
+  return getPoleLines(network, pole).flatMap((line) =>
+    line.directions
+      .filter((direction) => getBoardingPoleIds(direction).includes(pole.id))
+      .map(({ dir, headsign }) => ({ poleId: pole.id, lineId: line.id, dir, destination: headsign })),
+  );
 }
 
 /**
@@ -58,13 +70,8 @@ export function getBusBoard(
   pole: BusPole,
   response: BusEstimates | undefined,
 ): BoardEntry[] {
-  const scheduledRoutes = getPoleLines(network, pole).flatMap((line) =>
-    line.directions
-      .filter((direction) => getBoardingPoleIds(direction).includes(pole.id))
-      .map(({ dir, headsign }) => ({ lineId: line.id, dir, destination: headsign })),
-  );
-  const routes: Pick<BusEstimate, 'lineId' | 'dir' | 'destination'>[] = [
-    ...scheduledRoutes,
+  const routes: RouteWithDestination[] = [
+    ...getScheduledRoutes(network, pole),
     ...(response?.estimates ?? []),
   ];
 

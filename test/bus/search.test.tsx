@@ -29,12 +29,12 @@ test('finds poles by number, then by a street fragment without accents', async (
   expect(getResultNumbers()).toEqual([507]);
 });
 
-test('lists the matches nearest first, with their distance and lines', async () => {
+test('lists the matches nearest first, with their distance, lines and destinations', async () => {
   await renderBus({ path: '/bus/search' });
   await typeQuery('CORTES');
   expect(getButtonLabels(RESULT_LABEL)).toEqual([
-    'Hernán Cortés N.º 6, Pole 5070, 700 metres, lines 35, Ci3',
-    'Hernán Cortés N.º 35, Pole 507, 900 metres, lines 35, Ci3',
+    'Hernán Cortés N.º 6, Pole 5070, 700 metres, lines 35, Ci3, To Seminario, Circular 3',
+    'Hernán Cortés N.º 35, Pole 507, 900 metres, lines 35, Ci3, To Parque Goya, Circular 3',
   ]);
 });
 

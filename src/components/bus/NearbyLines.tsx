@@ -35,7 +35,7 @@ function NearbyLineRow({ network, line, direction, pole }: NearbyLineRowProps): 
       entry={entry}
       isLoading={isLoading}
       poleDescription={{
-        text: walk ? `${pole.street} · ${formatWalkTime(t, walk)}` : pole.street,
+        text: walk ? `${formatWalkTime(t, walk)} · ${pole.street}` : pole.street,
         spokenText: walk ? `${pole.street}, ${formatSpokenWalk(t, walk)}` : pole.street,
       }}
       onPress={() => selectBusRoute(network, entry)}

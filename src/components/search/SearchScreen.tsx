@@ -27,7 +27,7 @@ interface SearchScreenProps<Item> {
   /** Must keep its identity between renders, because the index depends on it. */
   getFields: (item: Item) => SearchFields;
   /** One row, usually a `ListRow`. Rows are recycled, so it must keep no state. */
-  renderItem: (item: Item) => ReactElement;
+  renderItem: (item: Item) => ReactNode;
   /** The loading or error state, shown while `items` is undefined. */
   placeholder: ReactNode;
 }

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { PoleSearchRow } from '@/components/bus/PoleSearchRow';
 import { NetworkPlaceholder } from '@/components/common/NetworkPlaceholder';
 import { SearchScreen } from '@/components/search/SearchScreen';
-import { getPoleLines } from '@/domain/busLines';
 import type { SearchFields } from '@/domain/search';
 import { useBusNetwork } from '@/hooks/useBusNetwork';
 import type { BusPole } from '@/types/models';
@@ -19,7 +18,7 @@ export default function PoleSearchRoute(): ReactElement {
       mode="bus"
       items={network?.poles}
       getFields={getSearchFields}
-      renderItem={(pole) => <PoleSearchRow pole={pole} lines={network ? getPoleLines(network, pole) : []} />}
+      renderItem={(pole) => network && <PoleSearchRow network={network} pole={pole} />}
       placeholder={<NetworkPlaceholder />}
     />
   );
