@@ -5,7 +5,7 @@ import { getBadgeColors } from '@/theme/badgeColors';
 import { BASE_COLORS } from '@/theme/colors';
 import { getContrastRatio } from '@/utils/contrast';
 
-const { CAPTURE_DIRECTORY } = process.env;
+const CAPTURE_DIRECTORY = process.env.CAPTURE_DIRECTORY;
 const COLOR_COLUMN_INDEX = 2;
 
 function readLineColors() {
