@@ -18,7 +18,7 @@ export function LineBadge({ code, color, isSmall = false }: LineBadgeProps): Rea
   const borderColor = needsOutline ? colors.secondaryText : color;
   return (
     <View style={[styles.badge, isSmall && styles.small, { backgroundColor: color, borderColor }]}>
-      <AppText variant={isSmall ? 'caption' : 'badge'} color={textColor}>
+      <AppText variant={isSmall ? 'caption' : 'badge'} color={textColor} maxFontSizeMultiplier={1.4}>
         {code}
       </AppText>
     </View>

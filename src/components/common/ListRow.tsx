@@ -31,7 +31,11 @@ export function ListRow(props: ListRowProps): ReactElement {
         role={onPress && 'button'}
         aria-label={spokenLabel ?? [title, subtitle].filter(Boolean).join(', ')}
         onPress={onPress}
-        style={({ pressed }) => [styles.row, pressed && onPress && { backgroundColor: colors.highlight }]}
+        style={({ pressed }) => [
+          styles.row,
+          !!action && styles.rowBeforeAction,
+          pressed && onPress && { backgroundColor: colors.highlight },
+        ]}
       >
         {icon && <Icon name={icon} color={colors.secondaryText} />}
         {leading}
@@ -60,6 +64,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: 9,
   },
+  rowBeforeAction: { paddingRight: 0 },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
   action: { marginRight: 8 },

@@ -42,7 +42,7 @@ export function TabHeader({ chip, title, subtitle, actionCount }: TabHeaderProps
           >
             <View style={styles.chip}>
               <Icon name={chip.icon} color={WHITE} size={15} />
-              <AppText variant="caption" color={WHITE} style={styles.shrinking}>
+              <AppText variant="caption" color={WHITE} maxFontSizeMultiplier={1.4} style={styles.shrinking}>
                 {chip.label}
               </AppText>
               {chip.dismissal && <Icon name="close" color={WHITE} size={15} />}

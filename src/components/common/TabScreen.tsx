@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRefresh } from '@/hooks/useRefresh';
@@ -16,10 +16,17 @@ interface TabScreenProps extends PropsWithChildren {
   /** Icon buttons before the settings button. */
   actions?: ReactNode;
   onRefresh?: () => Promise<unknown>;
+  scrollViewRef?: Ref<ScrollViewInstance>;
 }
 
 /** The first screen of a tab: a gradient header that scrolls with a column of cards. */
-export function TabScreen({ header, actions, onRefresh, children }: TabScreenProps): ReactElement {
+export function TabScreen({
+  header,
+  actions,
+  onRefresh,
+  scrollViewRef,
+  children,
+}: TabScreenProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { isRefreshing, refresh } = useRefresh(onRefresh);
@@ -30,6 +37,7 @@ export function TabScreen({ header, actions, onRefresh, children }: TabScreenPro
       {/* Shows under the status bar and when the rider pulls the content down. */}
       <View style={[styles.overscroll, headerColor]} />
       <ScrollView
+        ref={scrollViewRef}
         contentContainerStyle={[styles.scrollContent, { backgroundColor: colors.background }]}
         refreshControl={
           onRefresh && (
