@@ -37,7 +37,13 @@ export function useBusEntryStatus(entry: BoardEntry, isLoading: boolean): BusEnt
   const destination = next?.destination ?? entry.destination;
 
   const vehicle = formatSpokenVehicle(t, { mode: 'bus', lineCode: badge.lineCode, destination });
-  const spokenFallback = isLoading ? t('common.loading') : (schedule?.spokenText ?? t('bus.noEstimate'));
+  const formatFallback = (scheduleText: string | undefined): string => {
+    if (!scheduleText) return t('bus.noEstimate');
+    // Among live figures, the timetable needs a label of its own.
+    const needsLabel = !isStale && schedule?.isRunning;
+    return needsLabel ? t('timetable.scheduled', { schedule: scheduleText.toLowerCase() }) : scheduleText;
+  };
+  const spokenFallback = isLoading ? t('common.loading') : formatFallback(schedule?.spokenText);
   const clauses = next
     ? [
         `${vehicle} ${formatSpokenCountdown(t, next)}`,
@@ -51,7 +57,7 @@ export function useBusEntryStatus(entry: BoardEntry, isLoading: boolean): BusEnt
     next,
     following,
     isStale,
-    fallbackText: schedule?.text ?? t('bus.noEstimate'),
+    fallbackText: formatFallback(schedule?.text),
     spokenLabel: clauses.filter(Boolean).join(', '),
   };
 }

@@ -27,6 +27,11 @@ test('keeps a diverted line and a code outside the network', async () => {
   ]);
 });
 
+test('labels the timetable of a line without an estimate among live ones', async () => {
+  await renderBus({ estimates: [buildBusEstimate('35', ['08:34'])], path: '/bus/board/10' });
+  expect(screen.getByText('Timetable: every 10 min · until 23:00')).toBeOnTheScreen();
+});
+
 test('marks both projected estimates', async () => {
   const estimates = [buildBusEstimate('35', ['08:34', '08:45'], { source: 'projected' })];
   await renderBus({ estimates, path: '/bus/board/10' });

@@ -72,6 +72,7 @@ describe('with the feed down and nothing cached', () => {
     delete server.handlers['GET /timetable'];
     await renderBus({ server, path: '/bus/board/10' });
     expect(screen.getAllByText('No estimate')).toHaveLength(3);
+    expect(screen.queryByText('From the timetable, not live')).toBeNull();
   });
 
   test('Retry shows the estimates once the feed is back', async () => {

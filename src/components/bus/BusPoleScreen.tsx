@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollViewInstance } from 'react-native';
 
 import { LocationBanner } from '@/components/common/LocationBanner';
 import { PillButton, PillButtonRow } from '@/components/common/PillButton';
@@ -12,6 +13,7 @@ import type { SelectionReason } from '@/domain/selection';
 import { useBusBoard } from '@/hooks/useBusBoard';
 import { usePoleWalk } from '@/hooks/usePoleWalk';
 import { useShownBusEntry } from '@/hooks/useShownBusEntry';
+import { useSelectionStore } from '@/stores/selectionStore';
 import type { BusPole } from '@/types/models';
 
 import { AllLinesButton } from './AllLinesButton';
@@ -34,6 +36,14 @@ export function BusPoleScreen({ network, pole, reason, onChangePole }: BusPoleSc
   const { board, feed, isLoading } = useBusBoard(network, pole);
   const { shownEntry, otherEntries } = useShownBusEntry(pole.id, board);
   const walk = usePoleWalk(pole);
+  const manualRoute = useSelectionStore((state) => state.manualBusRoute);
+  const manualId = useSelectionStore((state) => state.manualIds.bus);
+  const scrollView = useRef<ScrollViewInstance>(null);
+
+  // The rider's pick shows on the main card, which may have scrolled out of view.
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0 });
+  }, [manualRoute, manualId]);
 
   const renderMainCard = (): ReactElement => {
     if (isLoading) return <SummarySkeleton />;
@@ -56,10 +66,11 @@ export function BusPoleScreen({ network, pole, reason, onChangePole }: BusPoleSc
       }
       actions={<BusTabActions poleId={pole.id} />}
       onRefresh={feed.refresh}
+      scrollViewRef={scrollView}
     >
       {renderMainCard()}
       <LocationBanner reason={reason} destination={pole} onChoose={onChangePole} />
-      <OtherLines entries={otherEntries} isLoading={isLoading} />
+      <OtherLines key={pole.id} entries={otherEntries} isLoading={isLoading} />
       <PillButtonRow>
         <PillButton
           variant="filled"

@@ -9,12 +9,14 @@ import { FeedStatusBanner, type DatedFeed } from '@/components/common/FeedStatus
 import { IconButton } from '@/components/common/IconButton';
 import { ListCard } from '@/components/common/ListCard';
 import { CardScrollView, StackScreen } from '@/components/common/StackScreen';
+import { getBusTimetableKey, type BoardEntry } from '@/domain/busBoard';
 import type { BusNetwork } from '@/domain/busLines';
 import { useBusBoard } from '@/hooks/useBusBoard';
 import { useClockSelector } from '@/hooks/useClockSelector';
 import { useOpenBusRoute } from '@/hooks/useOpenBusRoute';
 import { usePoleWalk } from '@/hooks/usePoleWalk';
 import { useRefresh } from '@/hooks/useRefresh';
+import { useTimetableDays } from '@/hooks/useTimetableDays';
 import { formatWalkTime } from '@/i18n/formatWalk';
 import { getPoleShortcut } from '@/stores/busSelection';
 import { WHITE } from '@/theme/colors';
@@ -28,12 +30,14 @@ import { NoDeparturesState } from './NoDeparturesState';
 
 interface BoardFooterProps {
   feed: DatedFeed;
+  firstEntry: BoardEntry;
 }
 
-function BoardFooter({ feed: { data } }: BoardFooterProps): ReactElement {
+function BoardFooter({ feed: { data }, firstEntry }: BoardFooterProps): ReactElement {
   const { t } = useTranslation();
+  const hasTimetable = useTimetableDays(getBusTimetableKey(firstEntry)).length > 0;
   const text = useClockSelector((nowMs) => {
-    if (!data) return t('bus.board.timetableOnly');
+    if (!data) return hasTimetable ? t('bus.board.timetableOnly') : '';
     const fetchedAtMs = Date.parse(data.fetchedAt);
     if (nowMs - fetchedAtMs < MINUTE_MS) return t('bus.board.updatedNow');
     return t('bus.board.updatedAt', { time: formatPastInstant(fetchedAtMs, nowMs) });
@@ -59,6 +63,7 @@ export function PoleBoardScreen({ network, pole }: PoleBoardScreenProps): ReactE
   const { board, feed, isLoading } = useBusBoard(network, pole);
   const { isRefreshing, refresh } = useRefresh(feed.refresh);
   const walk = usePoleWalk(pole);
+  const [firstEntry] = board;
 
   return (
     <StackScreen
@@ -89,7 +94,7 @@ export function PoleBoardScreen({ network, pole }: PoleBoardScreenProps): ReactE
         }
       >
         <FeedStatusBanner feed={feed} />
-        {board.length === 0 ? (
+        {!firstEntry ? (
           <NoDeparturesState />
         ) : (
           <>
@@ -103,7 +108,7 @@ export function PoleBoardScreen({ network, pole }: PoleBoardScreenProps): ReactE
                 />
               ))}
             </ListCard>
-            {!isLoading && <BoardFooter feed={feed} />}
+            {!isLoading && <BoardFooter feed={feed} firstEntry={firstEntry} />}
           </>
         )}
       </CardScrollView>

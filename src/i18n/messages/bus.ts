@@ -44,7 +44,7 @@ export const es: typeof en = {
   fullBoard: 'Ver panel',
   allLines: 'Ver líneas',
   noEstimate: 'Sin estimación',
-  thenMinutes: 'el siguiente, en {{minutes}} min',
+  thenMinutes: 'luego, en {{minutes}} min',
   noDepartures: {
     title: 'De aquí no sale ningún autobús',
     message: 'Este poste es final de línea. Elige otro para subirte.',
