@@ -1,0 +1,62 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { getAvailableCount, isActiveStation } from '@/domain/bikeStations';
+import { getResponseData, type ApiClient } from '@/services/apiClient';
+import type { BikeStations, BusEstimates, TramArrivals, TransportMode } from '@/types/models';
+
+import type { ItemFigures } from './snapshotTypes';
+
+type FeedResponse = TramArrivals | BusEstimates | BikeStations;
+
+function toFigures(itemId: string, response: FeedResponse): ItemFigures {
+  const figures = { itemId, fetchedAtMs: Date.parse(response.fetchedAt), departures: [], availability: null };
+
+  if ('stations' in response) {
+    const station = response.stations.find(({ id }) => id === itemId);
+    if (!station) return figures;
+    const availability = {
+      bikes: getAvailableCount(station, 'bikes'),
+      docks: getAvailableCount(station, 'docks'),
+      isInService: isActiveStation(station),
+    };
+    return { ...figures, availability };
+  }
+
+  const vehicles =
+    'arrivals' in response
+      ? response.arrivals.map((arrival) => ({ ...arrival, routeKey: arrival.direction }))
+      : response.estimates.flatMap((estimate) =>
+          estimate.etas.map((eta) => ({ ...estimate, eta, routeKey: estimate.lineId })),
+        );
+  const departures = vehicles.map(({ routeKey, destination, eta, source }) => ({
+    routeKey,
+    destination,
+    etaMs: Date.parse(eta),
+    isProjected: source !== 'live',
+  }));
+  return { ...figures, departures };
+}
+
+/** The figures that the app's screens last received. Makes no request. */
+export function readCachedFigures(
+  queryClient: QueryClient,
+  mode: TransportMode,
+  itemId: string,
+): ItemFigures | undefined {
+  const queryKeys = { tram: ['tramArrivals', itemId], bus: ['busEstimates', itemId], bike: ['bikeStations'] };
+  const response = queryClient.getQueryData<FeedResponse>(queryKeys[mode]);
+  return response && toFigures(itemId, response);
+}
+
+export async function fetchFigures(
+  api: ApiClient,
+  mode: TransportMode,
+  itemId: string,
+): Promise<ItemFigures> {
+  const requests = {
+    tram: () => api.GET('/tram/arrivals', { params: { query: { stopId: itemId } } }),
+    bus: () => api.GET('/bus/estimates', { params: { query: { poleId: itemId } } }),
+    bike: () => api.GET('/bike/stations'),
+  };
+  return toFigures(itemId, getResponseData<FeedResponse>(await requests[mode]()));
+}
