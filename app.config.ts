@@ -103,6 +103,7 @@ export default function createConfig({ config: baseConfig }: ConfigContext): Exp
           locationWhenInUsePermission: LOCATION_PERMISSION_TEXT.en,
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
+          locationFullAccuracyPermission: false,
           motionUsagePermission: false,
         },
       ],

@@ -17,7 +17,9 @@ if (filePaths.length === 0) throw new Error('targets/ has no Swift file: run fro
 
 for (const filePath of filePaths) {
   for (const node of findErrorNodes(parse('swift', readFileSync(filePath, 'utf8')).root())) {
-    console.error(`${filePath}:${node.range().start.line + 1}: syntax error at "${node.text().slice(0, 40)}"`);
+    console.error(
+      `${filePath}:${node.range().start.line + 1}: syntax error at "${node.text().slice(0, 40)}"`,
+    );
     process.exitCode = 1;
   }
 }

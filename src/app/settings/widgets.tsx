@@ -9,6 +9,7 @@ import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { CardScrollView, StackScreen } from '@/components/common/StackScreen';
+import { IconTile } from '@/components/settings/IconTile';
 import { TargetRow } from '@/components/widgets/TargetRow';
 import { useServices } from '@/providers/ServicesContext';
 import { TRANSPORT_MODES } from '@/stores/settingsStore';
@@ -66,7 +67,7 @@ export default function WidgetsRoute(): ReactElement {
           {INSTRUCTIONS[PLATFORM].map(({ icon, key }) => (
             <ListRow
               key={key}
-              icon={icon}
+              leading={<IconTile icon={icon} />}
               title={t(`widgets.settings.${key}.title`)}
               subtitle={t(`widgets.settings.${key}.steps`)}
             />

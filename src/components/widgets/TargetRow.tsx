@@ -10,7 +10,6 @@ import { ListRow } from '@/components/common/ListRow';
 import { useWidgetCatalog } from '@/hooks/useWidgetCatalog';
 import { findConfig, getTarget, useWidgetStore, type WidgetKey } from '@/stores/widgetStore';
 import { ACCENT_COLORS, WHITE } from '@/theme/colors';
-import { TOUCH_TARGET } from '@/theme/layout';
 
 import { formatTarget } from './formatTarget';
 
@@ -32,7 +31,7 @@ export function TargetRow({ mode, widgetId }: WidgetKey): ReactElement {
       }
       leading={
         <LinearGradient colors={ACCENT_COLORS[mode][scheme].gradient} style={styles.tile}>
-          <Icon name={MODE_ICONS[mode]} color={WHITE} size={25} />
+          <Icon name={MODE_ICONS[mode]} color={WHITE} size={21} />
         </LinearGradient>
       }
       hasChevron
@@ -43,10 +42,9 @@ export function TargetRow({ mode, widgetId }: WidgetKey): ReactElement {
 
 const styles = StyleSheet.create({
   tile: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    marginVertical: 2,
-    borderRadius: 12,
+    width: 36,
+    height: 36,
+    borderRadius: 11,
     alignItems: 'center',
     justifyContent: 'center',
   },
