@@ -147,7 +147,7 @@ describe('set-up', () => {
   test("the text follows the app's language", async () => {
     await seedStore('settings', { language: 'es' });
     const { server } = await renderWidgetApp();
-    expect((await drawAndroidWidget(server, 'bike')).texts).toContain('datos de las 08:30');
+    expect((await drawAndroidWidget(server, 'bike')).texts).toContain('datos: 08:30');
   });
 
   test('the dark variant has the dark gradient', async () => {

@@ -130,7 +130,7 @@ test('the labels keep their placeholders in the chosen language', async () => {
   await seedStore('settings', { language: 'es' });
   await renderWidgetApp();
   expect((await readModeSnapshot('bus')).labels).toMatchObject({
-    asOf: 'datos de las {{time}}',
+    asOf: 'datos: {{time}}',
     spokenVehicle: 'Autobús {{line}} a {{destination}}',
     spokenMinutes: { one: 'en {{count}} minuto', other: 'en {{count}} minutos' },
   });

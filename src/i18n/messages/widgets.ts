@@ -84,7 +84,7 @@ export const es: typeof en = {
   outOfService: 'Fuera de servicio',
   outOfDate: 'Actualiza para ver los datos',
   refresh: 'Actualizar',
-  asOf: 'datos de las {{time}}',
+  asOf: 'datos: {{time}}',
   datedMinutes: '{{minutes}} min a las {{time}}',
   bikes_one: 'bici',
   bikes_other: 'bicis',

@@ -18,7 +18,8 @@ const REFRESH_ACTION = 'REFRESH';
 const ICON_FONT = 'MaterialCommunityIcons';
 const PADDING = 14;
 const MIN_TWO_COLUMN_WIDTH = 280;
-const MIN_LARGE_FIGURE_HEIGHT = 160;
+const MIN_LATER_TIME_COLUMN_WIDTH = 170;
+const MIN_TALL_HEIGHT = 160;
 
 function Glyph({ name, size }: { name: IconName; size: number }): ReactElement {
   const icon = String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]));
@@ -31,7 +32,7 @@ interface LineProps {
   fontFamily?: string;
   maxLines?: number;
   marginLeft?: number;
-  marginBottom?: number;
+  marginRight?: number;
 }
 
 function Line({ text, fontFamily = FONTS.semiBold, maxLines = 1, ...style }: LineProps): ReactElement {
@@ -47,28 +48,41 @@ function Line({ text, fontFamily = FONTS.semiBold, maxLines = 1, ...style }: Lin
   );
 }
 
-function Column({ column, figureSize }: { column: FigureColumn; figureSize: number }): ReactElement {
-  const { caption, figure, unit, footer } = column;
+interface ColumnProps {
+  column: FigureColumn;
+  figureSize: number;
+  width: number;
+}
+
+function Column({ column, figureSize, width }: ColumnProps): ReactElement {
+  const { caption, figure, unit, laterTime, footer } = column;
+  const suffix = unit ?? (width >= MIN_LATER_TIME_COLUMN_WIDTH && laterTime);
   return (
     <FlexWidget style={{ flex: 1, width: 0, paddingRight: 8 }}>
       {caption && <Line text={caption} fontSize={13} />}
       <FlexWidget style={{ flexDirection: 'row', alignItems: 'flex-end' }}>
         <Line text={figure} fontSize={figureSize} fontFamily={FONTS.figure} />
-        {unit && <Line text={unit} fontSize={14} marginLeft={5} marginBottom={figureSize / 8} />}
+        {suffix && <Line text={suffix} fontSize={14} marginLeft={5} />}
       </FlexWidget>
       {footer && <Line text={footer} fontSize={13} fontFamily={FONTS.medium} />}
     </FlexWidget>
   );
 }
 
-function Footer({ asOf, refreshLabel }: { asOf?: string; refreshLabel: string }): ReactElement {
+interface FooterProps {
+  asOf?: string;
+  refreshLabel: string;
+  height: number;
+}
+
+function Footer({ asOf, refreshLabel, height }: FooterProps): ReactElement {
   return (
     <FlexWidget
       clickAction={REFRESH_ACTION}
       accessibilityLabel={refreshLabel}
       style={{
         width: 'match_parent',
-        height: TOUCH_TARGET - 8,
+        height,
         paddingRight: PADDING,
         flexDirection: 'row',
         alignItems: 'center',
@@ -99,7 +113,8 @@ export function TransitWidget(props: TransitWidgetProps): ReactElement {
   // A narrow bike widget lists the docks under the bikes.
   const narrowColumns = first ? [{ ...first, footer: first.footer ?? second?.spokenText }] : [];
   const columns = isWide ? text.columns : narrowColumns;
-  const figureSize = (mode === 'bike' ? 1.3 : 1) * (height >= MIN_LARGE_FIGURE_HEIGHT ? 38 : 28);
+  const isTall = height >= MIN_TALL_HEIGHT;
+  const figureSize = (mode === 'bike' ? 1.5 : 1) * (isTall ? 36 : 28);
   const sentences = [title, text.message, ...text.columns.map(({ spokenText }) => spokenText), text.asOf];
 
   return (
@@ -124,12 +139,14 @@ export function TransitWidget(props: TransitWidgetProps): ReactElement {
       <FlexWidget
         style={{ flex: 1, height: 0, width: 'match_parent', flexDirection: 'row', alignItems: 'flex-end' }}
       >
-        {text.message && <Line text={text.message} fontSize={17} maxLines={3} />}
+        {text.message && <Line text={text.message} fontSize={16} marginRight={PADDING} maxLines={3} />}
         {columns.map((column, index) => (
-          <Column key={index} column={column} figureSize={figureSize} />
+          <Column key={index} column={column} figureSize={figureSize} width={width / columns.length} />
         ))}
       </FlexWidget>
-      {text.refreshLabel && <Footer asOf={text.asOf} refreshLabel={text.refreshLabel} />}
+      {text.refreshLabel && (
+        <Footer asOf={text.asOf} refreshLabel={text.refreshLabel} height={isTall ? TOUCH_TARGET : 30} />
+      )}
     </FlexWidget>
   );
 }

@@ -11,8 +11,9 @@ import type { WidgetRoute, WidgetState } from '../widgetState';
 export interface FigureColumn {
   caption?: string;
   figure: string;
-  /** Small text after the figure. */
   unit?: string;
+  /** The arrival after the next, shown where it fits. */
+  laterTime?: string;
   footer?: string;
   spokenText: string;
 }
@@ -38,7 +39,8 @@ function formatRouteColumn(
   return {
     caption: formatRoute(t, mode, routeKey, next.destination),
     figure: formatDepartureTime(next),
-    unit: following && formatDepartureTime(following),
+    // The "~" of a projected figure takes the space of the later time.
+    laterTime: following && !next.isProjected ? formatDepartureTime(following) : undefined,
     footer: t('widgets.datedMinutes', { minutes: next.minutes, time: formatClockTime(nowMs) }),
     spokenText: `${formatSpokenRoute(t, mode, routeKey, next.destination)}. ${arrival}`,
   };
