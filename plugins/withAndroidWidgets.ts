@@ -10,8 +10,7 @@ import {
 } from 'expo/config-plugins';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
-import * as commonMessages from '../src/i18n/messages/common';
-import * as widgetMessages from '../src/i18n/messages/widgets';
+import { getI18n, type Language } from '../src/i18n/i18n';
 import { MINUTE_MS } from '../src/utils/duration';
 import { WIDGET_NAMES } from '../src/widgets/android/widgetNames';
 
@@ -24,11 +23,12 @@ function getResourceName(mode: Mode): string {
 }
 
 /** The string resources that the launcher's widget picker shows. */
-export function getWidgetStrings(language: 'en' | 'es'): Record<string, string> {
+export function getWidgetStrings(language: Language): Record<string, string> {
+  const { t } = getI18n(language);
   return Object.fromEntries(
     MODES.flatMap((mode) => [
-      [`widget_${getResourceName(mode)}_label`, commonMessages[language].modes[mode]],
-      [`widget_${getResourceName(mode)}_description`, widgetMessages[language].descriptions[mode]],
+      [`widget_${getResourceName(mode)}_label`, t(`common.modes.${mode}`)],
+      [`widget_${getResourceName(mode)}_description`, t(`widgets.descriptions.${mode}`)],
     ]),
   );
 }
@@ -43,7 +43,7 @@ const LIBRARY_OPTIONS: WithAndroidWidgetsParams = {
   widgets: MODES.map((mode) => ({
     name: WIDGET_NAMES[mode],
     label: `@string/widget_${getResourceName(mode)}_label`,
-    description: widgetMessages.en.descriptions[mode],
+    description: getI18n('en').t(`widgets.descriptions.${mode}`),
     previewImage: `./assets/widgets/${mode}.png`,
     minWidth: '110dp',
     minHeight: '110dp',
