@@ -99,6 +99,14 @@ fn rejects_a_missing_file() {
 }
 
 #[test]
+fn rejects_a_feed_without_a_calendar() {
+    assert_rejected(
+        &GtfsBuilder::new().remove_file("calendar.txt").build(),
+        "calendar_dates.txt are both missing",
+    );
+}
+
+#[test]
 fn rejects_a_missing_required_column() {
     let gtfs = GtfsBuilder::new().edit_file("stops.txt", |text| text.replace("stop_lat", "other"));
     assert_rejected(&gtfs.build(), "stops.txt: column stop_lat is missing");

@@ -7,6 +7,8 @@ async fn routes_are_unavailable_before_the_first_import() {
         "/health",
         "/static/network",
         "/tram/arrivals",
+        "/bus/estimates?poleId=11",
+        "/timetable?mode=bus&stopId=11",
         "/walk?fromLat=41.65&fromLon=-0.88&toStop=1301",
     ] {
         app.get(uri).await.assert_error(503, "network_unavailable");

@@ -1,6 +1,7 @@
 use std::path::PathBuf;
 use std::sync::Arc;
 use std::sync::atomic::{AtomicU8, Ordering};
+use std::time::Duration;
 
 use axum::Router;
 use axum::body::Body;
@@ -20,7 +21,7 @@ use super::{GtfsBuilder, TestClock, TestResponse, TramFeedBuilder};
 pub const STREET_FIXTURE_PATH: &str =
     concat!(env!("CARGO_MANIFEST_DIR"), "/tests/walk/fixture.osm.pbf");
 pub const TRAM_LIST_PATH: &str = "/city/transporte-urbano/parada-tranvia.json";
-const GTFS_PATH: &str = "/gtfs.zip";
+pub const GTFS_PATH: &str = "/gtfs.zip";
 
 /// The real router and state, with a temporary database and one mock server for every source.
 pub struct TestApp {
@@ -40,22 +41,34 @@ impl TestApp {
 
     /// Each of `flags` has the form `--name=value` and replaces the default of that setting.
     pub async fn start_with_flags(flags: &[&str]) -> Self {
-        let app = Self::load(tempfile::tempdir().unwrap(), flags).await;
+        let app = Self::load(tempfile::tempdir().unwrap(), flags, None).await;
         app.import_gtfs(GtfsBuilder::new().build()).await.unwrap();
         app
     }
 
+    pub async fn start_with_upstream_timeout(timeout: Duration) -> Self {
+        let app = Self::load(tempfile::tempdir().unwrap(), &[], Some(timeout)).await;
+        app.import_gtfs(GtfsBuilder::new().build()).await.unwrap();
+        app
+    }
+
+    pub async fn start_with_gtfs(gtfs: GtfsBuilder) -> Self {
+        let app = Self::start_without_network().await;
+        app.import_gtfs(gtfs.build()).await.unwrap();
+        app
+    }
+
     pub async fn start_without_network() -> Self {
-        Self::load(tempfile::tempdir().unwrap(), &[]).await
+        Self::load(tempfile::tempdir().unwrap(), &[], None).await
     }
 
     /// Starts again on the same database, with every source answering 404.
     pub async fn restart(self, flags: &[&str]) -> Self {
         self.state.database.close().await;
-        Self::load(self.directory, flags).await
+        Self::load(self.directory, flags, None).await
     }
 
-    async fn load(directory: TempDir, flags: &[&str]) -> Self {
+    async fn load(directory: TempDir, flags: &[&str], upstream_timeout: Option<Duration>) -> Self {
         let upstream = MockServer::builder().start().await;
         let upstream_url = upstream.uri();
         let defaults = [
@@ -75,9 +88,10 @@ impl TestApp {
             let flag = flags.iter().find(|flag| flag.starts_with(prefix));
             flag.map_or_else(|| format!("{prefix}{value}"), |flag| flag.to_string())
         });
-        let config =
+        let mut config =
             Config::try_parse_from(["cierzo-server".to_owned()].into_iter().chain(arguments))
                 .unwrap();
+        config.upstream_timeout = upstream_timeout.unwrap_or(config.upstream_timeout);
 
         let clock = TestClock::new();
         let state = AppState::load(config, clock.clone()).await.unwrap();
@@ -102,8 +116,16 @@ impl TestApp {
             .await;
     }
 
+    pub async fn mock_json(&self, upstream_path: &str, body: &Value) {
+        self.mock_upstream(
+            upstream_path,
+            ResponseTemplate::new(200).set_body_json(body),
+        )
+        .await;
+    }
+
     pub async fn mock_tram_feed(&self, feed: TramFeedBuilder) {
-        self.mock_upstream(TRAM_LIST_PATH, feed.build()).await;
+        self.mock_json(TRAM_LIST_PATH, &feed.build_body()).await;
     }
 
     pub async fn count_upstream_requests(&self, upstream_path: &str) -> usize {
@@ -112,6 +134,12 @@ impl TestApp {
             .iter()
             .filter(|request| request.url.path() == upstream_path)
             .count()
+    }
+
+    pub async fn wait_for_upstream_request(&self, upstream_path: &str) {
+        while self.count_upstream_requests(upstream_path).await == 0 {
+            tokio::time::sleep(Duration::from_millis(5)).await;
+        }
     }
 
     /// Publishes `archive` on the mock server and runs one network refresh.

@@ -1,6 +1,7 @@
 use std::sync::{Arc, Mutex};
 
 use chrono::{DateTime, TimeDelta, Utc};
+use chrono_tz::Europe::Madrid;
 use cierzo_server::clock::Clock;
 
 /// 08:00 in Europe/Madrid.
@@ -15,6 +16,14 @@ impl TestClock {
 
     pub fn set_time(&self, time: &str) {
         *self.0.lock().unwrap() = time.parse().unwrap();
+    }
+
+    /// The format of the city's `lastUpdated`.
+    pub fn format_local_time(&self) -> String {
+        self.now()
+            .with_timezone(&Madrid)
+            .format("%FT%T")
+            .to_string()
     }
 
     pub fn advance_seconds(&self, seconds: i64) {

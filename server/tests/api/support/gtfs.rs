@@ -43,6 +43,8 @@ daily,1,1,1,1,1,1,1,20270101,20271231
 pub struct GtfsBuilder {
     files: BTreeMap<String, String>,
     trip_count: usize,
+    service_id: String,
+    start_minute: usize,
 }
 
 impl GtfsBuilder {
@@ -73,6 +75,8 @@ impl GtfsBuilder {
         Self {
             files,
             trip_count: 0,
+            service_id: "daily".to_owned(),
+            start_minute: 24 * 60,
         }
         .add_trip("tram", 0, "", &TRAM_STOPS.map(|stop| stop.0))
         .add_trip("tram", 1, "", &northbound_ids)
@@ -84,7 +88,15 @@ impl GtfsBuilder {
         .add_trip("night", 1, "Ribera - Siglo XXI", &["p3", "p2"])
     }
 
-    /// The trip starts at 24:00 and takes 2 minutes between stops. Its shape id is `route_id`.
+    /// Applies to the trips added afterwards, in place of `daily` and `24:00`.
+    pub fn set_schedule(mut self, service_id: &str, start_time: &str) -> Self {
+        let (hour, minute) = start_time.split_once(':').unwrap();
+        self.start_minute = hour.parse::<usize>().unwrap() * 60 + minute.parse::<usize>().unwrap();
+        self.service_id = service_id.to_owned();
+        self
+    }
+
+    /// The trip takes 2 minutes between stops. Its shape id is `route_id`.
     pub fn add_trip(
         mut self,
         route_id: &str,
@@ -93,11 +105,12 @@ impl GtfsBuilder {
         stop_ids: &[&str],
     ) -> Self {
         self.trip_count += 1;
-        let trip_id = self.trip_count;
+        let (trip_id, service_id) = (self.trip_count, &self.service_id);
         *self.files.get_mut("trips.txt").unwrap() +=
-            &format!("{route_id},daily,{trip_id},{headsign},{direction},{route_id}\n");
+            &format!("{route_id},{service_id},{trip_id},{headsign},{direction},{route_id}\n");
         for (index, stop_id) in stop_ids.iter().enumerate() {
-            let time = format!("24:{:02}:00", index * 2);
+            let minute = self.start_minute + index * 2;
+            let time = format!("{:02}:{:02}:00", minute / 60, minute % 60);
             *self.files.get_mut("stop_times.txt").unwrap() +=
                 &format!("{trip_id},{time},{time},{stop_id},{}\n", index + 8);
         }

@@ -1,5 +1,4 @@
 use serde_json::{Value, json};
-use wiremock::ResponseTemplate;
 
 use super::gtfs::TRAM_STOPS;
 
@@ -52,9 +51,7 @@ impl TramFeedBuilder {
         self
     }
 
-    pub fn build(self) -> ResponseTemplate {
-        ResponseTemplate::new(200).set_body_json(
-            json!({"totalCount": self.rows.len(), "start": 0, "rows": 500, "result": self.rows}),
-        )
+    pub fn build_body(self) -> Value {
+        json!({"totalCount": self.rows.len(), "start": 0, "rows": 500, "result": self.rows})
     }
 }
