@@ -5,10 +5,11 @@ import { formatGeometry, omitIfEmpty } from './cityFormat';
 import { formatMadridTime } from './madridTime';
 import { getStopNumber, isNightLine, TRAM_LINE_CODE, type Pattern } from './patterns';
 import type { Simulation } from './simulation';
-import { getArrivals } from './vehicles';
+import { getArrivals, type Arrival } from './vehicles';
 
-function formatEstimate(minutes: number): string {
-  return minutes === 0 ? 'En la parada.' : `${minutes} minutos.`;
+function formatEstimate(arrival: Arrival | undefined): string {
+  if (!arrival) return 'Sin estimacin.';
+  return arrival.minutes === 0 ? 'En la parada.' : `${arrival.minutes} minutos.`;
 }
 
 /** The city deletes non-ASCII letters and appends a comma. */
@@ -29,8 +30,9 @@ export function findNearestPoleNumber(patterns: Pattern[]): string | undefined {
 export function buildPoleBody(
   patterns: Pattern[],
   poleNumber: string,
-  { scenario, updatedAt, seconds }: Simulation,
+  simulation: Simulation,
 ): object | undefined {
+  const { scenario, updatedAt } = simulation;
   const visits = patterns
     .filter(({ lineCode }) => lineCode !== TRAM_LINE_CODE)
     .flatMap((pattern) =>
@@ -44,14 +46,12 @@ export function buildPoleBody(
   const destinations = (departures.length > 0 ? departures : visits)
     .filter(({ pattern }) => isNightLine(pattern.lineCode) === Boolean(scenario.isNight))
     .map(({ pattern, stop }) => {
-      const [first, second] = getArrivals(pattern, stop.offsetSeconds, seconds).map(({ minutes }) =>
-        formatEstimate(minutes),
-      );
+      const [first, second] = getArrivals(pattern, stop.offsetSeconds, simulation);
       return {
         linea: pattern.lineCode.toUpperCase(),
         destino: formatDestination(pattern.headsign),
-        primero: first,
-        segundo: isNightLine(pattern.lineCode) ? 'Sin estimacin.' : second,
+        primero: formatEstimate(first),
+        segundo: formatEstimate(isNightLine(pattern.lineCode) ? undefined : second),
       };
     });
   const lineCodes = new Set(visits.map(({ pattern }) => pattern.lineCode));

@@ -31,9 +31,19 @@ test('the fixed scenario lists a southbound tram in 6 minutes at Plaza España',
 
 test('a vehicle approaches as the simulation time advances', () => {
   const [pattern] = dataset.patterns;
-  const [, before] = getArrivals(pattern, 0, 0);
-  const after = getArrivals(pattern, 0, 120).find(({ vehicleIndex }) => vehicleIndex === before.vehicleIndex);
+  const [, before] = getArrivals(pattern, 0, { scenario: SCENARIOS.default, seconds: 0 });
+  const after = getArrivals(pattern, 0, { scenario: SCENARIOS.default, seconds: 120 }).find(
+    ({ vehicleIndex }) => vehicleIndex === before.vehicleIndex,
+  );
   assert.equal(after.minutes, before.minutes - 2);
+});
+
+test('the lastService scenario lists no tram after the last one', async (context) => {
+  const request = await startMock(context, 'lastService');
+  const { body } = await request(TRAM_PATH);
+  const countArrivals = (platformId) => body.result.find(({ id }) => id === platformId).destinos?.length ?? 0;
+  assert.ok(countArrivals('101') < 2);
+  assert.equal(countArrivals('1301'), 2);
 });
 
 test('the bike list is paged by start and rows', async (context) => {

@@ -37,8 +37,12 @@ function buildSampleDataset(): Dataset {
     patterns,
     stations: SAMPLE_STATIONS,
     streetFile: buildStreetGrid(),
-    getGtfsFile: ({ isTimetableExpired }) =>
-      buildGtfs(patterns, new Date(Date.now() - (isTimetableExpired ? EXPIRED_TIMETABLE_AGE_MS : 0))),
+    getGtfsFile: ({ isTimetableExpired, isServiceEnding = false }) =>
+      buildGtfs(
+        patterns,
+        new Date(Date.now() - (isTimetableExpired ? EXPIRED_TIMETABLE_AGE_MS : 0)),
+        isServiceEnding,
+      ),
   };
 }
 

@@ -1,6 +1,7 @@
 import { strFromU8, unzipSync, type Unzipped } from 'fflate';
 import Papa from 'papaparse';
 
+import { parseSeconds } from './madridTime';
 import type { Pattern, Stop } from './patterns';
 
 type StopTime = Record<'trip_id' | 'arrival_time' | 'stop_id' | 'stop_sequence', string>;
@@ -10,10 +11,6 @@ function readTable<Row>(files: Unzipped, name: string): Row[] {
   const content = files[name];
   if (!content) throw new Error(`The GTFS file has no ${name}`);
   return Papa.parse<Row>(strFromU8(content), { header: true, skipEmptyLines: true }).data;
-}
-
-function parseSeconds(time: string): number {
-  return time.split(':').reduce((total, part) => total * 60 + Number(part), 0);
 }
 
 function readStops(files: Unzipped): Map<string, Stop> {

@@ -16,6 +16,8 @@ export interface Scenario {
   isNearestPoleFailing?: boolean;
   nearestStation?: Partial<Station>;
   isTimetableExpired?: boolean;
+  /** The last daytime vehicles reach the middle of their lines within 20 minutes. */
+  isServiceEnding?: boolean;
 }
 
 export const SCENARIOS = {
@@ -39,6 +41,7 @@ export const SCENARIOS = {
   },
   cityBikeOutage: { label: 'City bike list down', failingSources: ['cityBike'] },
   expiredTimetable: { label: 'Expired timetable', failingSources: ['bus'], isTimetableExpired: true },
+  lastService: { label: 'Last tram and bus', isServiceEnding: true },
 } satisfies Record<string, Scenario>;
 
 export type ScenarioName = keyof typeof SCENARIOS;

@@ -11,7 +11,8 @@ const PERMANENT_MESSAGES = [
 ];
 
 /** Builds the rows of `parada-tranvia.json`. */
-export function buildTramRows(patterns: Pattern[], { scenario, updatedAt, seconds }: Simulation): object[] {
+export function buildTramRows(patterns: Pattern[], simulation: Simulation): object[] {
+  const { scenario, updatedAt } = simulation;
   const messages = scenario.tramNotice ? [...PERMANENT_MESSAGES, scenario.tramNotice] : PERMANENT_MESSAGES;
 
   return patterns
@@ -19,7 +20,7 @@ export function buildTramRows(patterns: Pattern[], { scenario, updatedAt, second
     .flatMap((pattern) =>
       pattern.stops.map((stop) => {
         const hasDepartures = !scenario.isNight && stop !== pattern.stops.at(-1);
-        const arrivals = hasDepartures ? getArrivals(pattern, stop.offsetSeconds, seconds) : [];
+        const arrivals = hasDepartures ? getArrivals(pattern, stop.offsetSeconds, simulation) : [];
         const destination = pattern.directionId === 0 ? 'MAGO DE OZ' : 'AVENIDA ACADEMIA';
         const destinations = arrivals.map(({ vehicleIndex, minutes }) => ({
           linea: 'L1',

@@ -1,4 +1,7 @@
 import { isNightLine, TRAM_LINE_CODE, type Pattern } from './patterns';
+import type { Simulation } from './simulation';
+
+const REMAINING_SERVICE_SECONDS = 20 * 60;
 
 export interface Arrival {
   /** Constant for one vehicle along its whole trip. */
@@ -22,16 +25,37 @@ function getPhaseSeconds({ lineCode, directionId }: Pattern): number {
   return (hashLineCode(lineCode) * 97 + directionId * 200) % getHeadwaySeconds(lineCode);
 }
 
-/** The next two vehicles, as the city lists them, at the stop that is `offsetSeconds` from the origin. */
-export function getArrivals(pattern: Pattern, offsetSeconds: number, simulationSeconds: number): Arrival[] {
-  const headwaySeconds = getHeadwaySeconds(pattern.lineCode);
-  const middleOffsetSeconds = pattern.stops[Math.floor(pattern.stops.length / 2)]?.offsetSeconds ?? 0;
-  const vehicleZeroSeconds =
-    getPhaseSeconds(pattern) + offsetSeconds - middleOffsetSeconds - simulationSeconds;
-  const nextVehicleIndex = Math.ceil(-vehicleZeroSeconds / headwaySeconds);
+function getMiddleOffsetSeconds({ stops }: Pattern): number {
+  return stops[Math.floor(stops.length / 2)]?.offsetSeconds ?? 0;
+}
 
-  return [nextVehicleIndex, nextVehicleIndex + 1].map((vehicleIndex) => ({
-    vehicleIndex,
-    minutes: Math.floor((vehicleZeroSeconds + vehicleIndex * headwaySeconds) / 60),
-  }));
+function getLastVehicleIndex(pattern: Pattern): number {
+  return Math.floor(
+    (REMAINING_SERVICE_SECONDS - getPhaseSeconds(pattern)) / getHeadwaySeconds(pattern.lineCode),
+  );
+}
+
+function getDepartureSeconds(pattern: Pattern, vehicleIndex: number): number {
+  const middleSeconds = getPhaseSeconds(pattern) + vehicleIndex * getHeadwaySeconds(pattern.lineCode);
+  return middleSeconds - getMiddleOffsetSeconds(pattern);
+}
+
+/** The simulation time at which the last vehicle leaves the origin when the service is ending. */
+export function getLastDepartureSeconds(pattern: Pattern): number {
+  return getDepartureSeconds(pattern, getLastVehicleIndex(pattern));
+}
+
+/** The next two vehicles, as the city lists them, at the stop that is `offsetSeconds` from the origin. */
+export function getArrivals(
+  pattern: Pattern,
+  offsetSeconds: number,
+  { scenario, seconds }: Pick<Simulation, 'scenario' | 'seconds'>,
+): Arrival[] {
+  const getRemainingSeconds = (vehicleIndex: number): number =>
+    getDepartureSeconds(pattern, vehicleIndex) + offsetSeconds - seconds;
+  const nextVehicleIndex = Math.ceil(-getRemainingSeconds(0) / getHeadwaySeconds(pattern.lineCode));
+
+  return [nextVehicleIndex, nextVehicleIndex + 1]
+    .filter((vehicleIndex) => !scenario.isServiceEnding || vehicleIndex <= getLastVehicleIndex(pattern))
+    .map((vehicleIndex) => ({ vehicleIndex, minutes: Math.floor(getRemainingSeconds(vehicleIndex) / 60) }));
 }

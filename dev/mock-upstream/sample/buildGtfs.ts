@@ -1,9 +1,9 @@
 import { strToU8, zipSync } from 'fflate';
 import Papa from 'papaparse';
 
-import { formatMadridTime } from '../madridTime';
+import { formatMadridTime, parseSeconds } from '../madridTime';
 import { isNightLine, TRAM_LINE_CODE, type Pattern } from '../patterns';
-import { getHeadwaySeconds } from '../vehicles';
+import { getHeadwaySeconds, getLastDepartureSeconds } from '../vehicles';
 import { BUS_LINES } from './busLines';
 
 type Row = Record<string, string | number>;
@@ -49,14 +49,26 @@ function getShapeId({ lineCode, directionId }: Pattern): string {
   return `${lineCode}_${directionId}`;
 }
 
-function buildTrips(pattern: Pattern): { trip: Row; stopTimes: Row[] }[] {
+/** The first departure of a day whose last trip is the last simulated vehicle at `endTime`. */
+function getEndingServiceStart(pattern: Pattern, spanSeconds: number, endTime: Date): number {
+  const endSeconds = parseSeconds(formatMadridTime(endTime).slice(11));
+  const startSeconds = endSeconds + getLastDepartureSeconds(pattern) - spanSeconds;
+  // A negative time belongs to the previous service date.
+  return startSeconds < 0 ? startSeconds + 24 * HOUR_SECONDS : startSeconds;
+}
+
+function buildTrips(pattern: Pattern, endTime?: Date): { trip: Row; stopTimes: Row[] }[] {
   const service = isNightLine(pattern.lineCode) ? SERVICES.night : SERVICES.day;
   const headwaySeconds = getHeadwaySeconds(pattern.lineCode);
   const tripCount = Math.floor(((service.lastHour - service.firstHour) * HOUR_SECONDS) / headwaySeconds) + 1;
+  const startSeconds =
+    endTime && service === SERVICES.day
+      ? getEndingServiceStart(pattern, (tripCount - 1) * headwaySeconds, endTime)
+      : service.firstHour * HOUR_SECONDS;
 
   return Array.from({ length: tripCount }, (_, tripIndex) => {
     const tripId = `${getShapeId(pattern)}_${tripIndex}`;
-    const departureSeconds = service.firstHour * HOUR_SECONDS + tripIndex * headwaySeconds;
+    const departureSeconds = startSeconds + tripIndex * headwaySeconds;
     return {
       trip: {
         route_id: pattern.lineCode,
@@ -77,14 +89,16 @@ function buildTrips(pattern: Pattern): { trip: Row; stopTimes: Row[] }[] {
   });
 }
 
-/** Builds a GTFS ZIP whose validity is centred on `referenceTime`. */
-export function buildGtfs(patterns: Pattern[], referenceTime: Date): Uint8Array {
+/** Builds a GTFS ZIP whose validity is centred on `referenceTime`, when its daytime service can be ending. */
+export function buildGtfs(patterns: Pattern[], referenceTime: Date, isServiceEnding: boolean): Uint8Array {
   const referenceDateMs = Date.parse(formatMadridTime(referenceTime).slice(0, 10));
   const getDate = (dayOffset: number): Date => new Date(referenceDateMs + dayOffset * DAY_MS);
   const dates = Array.from({ length: VALIDITY_RADIUS_DAYS * 2 + 1 }, (_, index) =>
     getDate(index - VALIDITY_RADIUS_DAYS),
   );
-  const trips = patterns.flatMap(buildTrips);
+  const trips = patterns.flatMap((pattern) =>
+    buildTrips(pattern, isServiceEnding ? referenceTime : undefined),
+  );
   const stopsById = new Map(patterns.flatMap(({ stops }) => stops).map((stop) => [stop.gtfsId, stop]));
   const publisher = { name: 'Cierzo sample data', url: 'https://example.com/' };
 
