@@ -15,7 +15,7 @@ pub struct BikeStations {
     pub stations: Vec<BikeStation>,
 }
 
-#[derive(Clone, Debug, PartialEq, Serialize, ToSchema)]
+#[derive(Clone, Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct BikeStation {
     pub id: String,

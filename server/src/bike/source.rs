@@ -1,7 +1,6 @@
 //! Chooses between the two bike sources and prepares the response.
 
 use std::collections::BTreeMap;
-use std::sync::Arc;
 use std::time::Duration;
 
 use chrono::{DateTime, TimeDelta, Utc};
@@ -33,13 +32,20 @@ pub struct BikeSource {
     pub clock: SharedClock,
 }
 
+#[derive(Clone)]
+pub struct KnownStation {
+    station: BikeStation,
+    /// When a source last listed the station. Its own `updated_at` stops while it is offline.
+    listed_at: DateTime<Utc>,
+}
+
 pub struct BikeOutput {
-    pub stations: Arc<Vec<BikeStation>>,
+    pub stations: Vec<BikeStation>,
     pub response: PreparedResponse,
 }
 
 impl Source for BikeSource {
-    type Data = Vec<BikeStation>;
+    type Data = Vec<KnownStation>;
     type Output = BikeOutput;
 
     const NAME: &'static str = "bike";
@@ -79,11 +85,15 @@ impl Source for BikeSource {
         let body = BikeStations {
             fetched_at: snapshot.fetched_at,
             has_source_error: snapshot.has_source_error,
-            stations: snapshot.data.to_vec(),
+            stations: snapshot
+                .data
+                .iter()
+                .map(|known| known.station.clone())
+                .collect(),
         };
         Ok(BikeOutput {
-            stations: snapshot.data.clone(),
             response: PreparedResponse::new(&body, SHARED_MAX_AGE_S)?,
+            stations: body.stations,
         })
     }
 }
@@ -96,19 +106,23 @@ impl BikeSource {
 }
 
 fn merge_stations(
-    known_stations: &[BikeStation],
+    known_stations: &[KnownStation],
     reports: Vec<StationReport>,
     now: DateTime<Utc>,
-) -> Vec<BikeStation> {
+) -> Vec<KnownStation> {
+    let listed_stations = reports.into_iter().map(|report| KnownStation {
+        station: build_station(report),
+        listed_at: now,
+    });
     let stations_by_id: BTreeMap<_, _> = known_stations
         .iter()
-        .filter(|station| (now - station.updated_at).abs() <= MAX_ABSENCE)
+        .filter(|known| now - known.listed_at <= MAX_ABSENCE)
         .cloned()
-        .chain(reports.into_iter().map(build_station))
-        .map(|station| (station.id.clone(), station))
+        .chain(listed_stations)
+        .map(|known| (known.station.id.clone(), known))
         .collect();
     let mut stations: Vec<_> = stations_by_id.into_values().collect();
-    stations.sort_by_key(|station| station.post_number);
+    stations.sort_by_key(|known| known.station.post_number);
     stations.truncate(MAX_STATION_COUNT);
     stations
 }
