@@ -10,6 +10,7 @@ use reqwest::Url;
 
 /// Leaves time to answer within 7 s; the app waits 8 s.
 const UPSTREAM_TIMEOUT: Duration = Duration::from_millis(6_500);
+const GTFS_TIMEOUT: Duration = Duration::from_mins(2);
 
 /// Serves the API of the Cierzo app.
 #[derive(Parser)]
@@ -54,6 +55,10 @@ pub struct Config {
     /// depends on the app's timeout.
     #[arg(skip = UPSTREAM_TIMEOUT)]
     pub upstream_timeout: Duration,
+
+    /// Covers one download of the GTFS file.
+    #[arg(skip = GTFS_TIMEOUT)]
+    pub gtfs_timeout: Duration,
 }
 
 /// An alias, so that clap parses the whole list as one value.

@@ -7,6 +7,7 @@ pub mod config;
 pub mod database;
 pub mod error;
 pub mod feedback;
+pub mod geography;
 pub mod network;
 pub mod prepared_response;
 pub mod routes;

@@ -41,6 +41,7 @@ impl AppState {
         let network = Arc::new(NetworkStore::new(
             client.clone(),
             config.gtfs_url.clone(),
+            config.gtfs_timeout,
             database.clone(),
             clock.clone(),
         ));

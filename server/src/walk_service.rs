@@ -9,7 +9,8 @@ use tokio::sync::Semaphore;
 use tokio::task::spawn_blocking;
 
 use crate::error::ApiError;
-use crate::walk::{Point, StreetGraph, Walk};
+use crate::geography::Point;
+use crate::walk::{StreetGraph, Walk};
 
 /// Each search holds its own buffers, so this bounds memory as well as CPU.
 const MAX_CONCURRENT_SEARCHES: usize = 4;

@@ -18,7 +18,7 @@ const METRES_PER_DEGREE: f64 = EARTH_RADIUS_M.to_radians();
 /// Metres east and north of the city centre. `f32` resolves 4 mm at the bounds.
 pub type Position = [f32; 2];
 
-/// False for NaN and infinite coordinates too.
+/// False for NaN, infinite and projected coordinates, swapped axes and null positions too.
 pub fn is_inside_city(point: Point) -> bool {
     CITY_LATITUDES.contains(&point.lat) && CITY_LONGITUDES.contains(&point.lon)
 }

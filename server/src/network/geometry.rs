@@ -4,11 +4,9 @@ use geo::{
     Coord, Distance, Euclidean, InterpolatePoint, Line, LineLocatePoint, LineString, Simplify,
 };
 
-use crate::walk::Point;
+use crate::geography::Point;
+use crate::geography::projection::{project_point, unproject_position};
 
-const METRES_PER_DEGREE: f64 = 111_195.0;
-/// Scale of longitude at the city's latitude, 41.65° N.
-const LONGITUDE_SCALE: f64 = 0.7472;
 /// Less than half the width of a street, so a route stays on the road at any zoom.
 const SIMPLIFICATION_TOLERANCE_M: f64 = 3.0;
 /// The tram shapes continue past the terminus and return along the same track. This cost per
@@ -16,10 +14,7 @@ const SIMPLIFICATION_TOLERANCE_M: f64 = 3.0;
 const TRAVEL_COST_RATIO: f64 = 0.02;
 
 fn project_to_plane(point: Point) -> Coord {
-    Coord {
-        x: point.lon * LONGITUDE_SCALE,
-        y: point.lat,
-    } * METRES_PER_DEGREE
+    project_point(point).map(f64::from).into()
 }
 
 /// Rounds to 5 decimal places, about a metre.
@@ -32,8 +27,8 @@ pub fn simplify_shape(shape: &[Point]) -> Vec<(f64, f64)> {
     let line: LineString = shape.iter().copied().map(project_to_plane).collect();
     line.simplify(SIMPLIFICATION_TOLERANCE_M)
         .into_iter()
-        .map(|coordinate| coordinate / METRES_PER_DEGREE)
-        .map(|Coord { x, y }| (round_coordinate(y), round_coordinate(x / LONGITUDE_SCALE)))
+        .map(|Coord { x, y }| unproject_position([x as f32, y as f32]))
+        .map(|point| (round_coordinate(point.lat), round_coordinate(point.lon)))
         .collect()
 }
 

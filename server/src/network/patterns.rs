@@ -2,8 +2,8 @@
 
 use std::collections::BTreeMap;
 
+use crate::geography::Point;
 use crate::upstream::gtfs::{Feed, Route, Stop, StopTime, Trip};
-use crate::walk::Point;
 
 /// The most frequent stop sequence of a direction. The others are short workings and variants.
 pub struct Pattern<'a> {

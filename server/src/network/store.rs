@@ -21,7 +21,6 @@ use crate::upstream::client::UpstreamClient;
 use crate::upstream::run_with_timeout;
 
 const REFRESH_INTERVAL: Duration = Duration::from_hours(7 * 24);
-const DOWNLOAD_TIMEOUT: Duration = Duration::from_mins(2);
 /// The real file has 7 MB.
 const MAX_ARCHIVE_BYTES: usize = 32 * 1024 * 1024;
 const SHARED_MAX_AGE_S: u32 = 300;
@@ -36,6 +35,7 @@ pub struct NetworkSnapshot {
 pub struct NetworkStore {
     client: UpstreamClient,
     gtfs_url: Url,
+    download_timeout: Duration,
     database: SqlitePool,
     clock: SharedClock,
     snapshot: ArcSwapOption<NetworkSnapshot>,
@@ -46,12 +46,14 @@ impl NetworkStore {
     pub fn new(
         client: UpstreamClient,
         gtfs_url: Url,
+        download_timeout: Duration,
         database: SqlitePool,
         clock: SharedClock,
     ) -> Self {
         Self {
             client,
             gtfs_url,
+            download_timeout,
             database,
             clock,
             snapshot: ArcSwapOption::empty(),
@@ -129,7 +131,9 @@ impl NetworkStore {
         let download = self
             .client
             .fetch_bytes(self.gtfs_url.clone(), MAX_ARCHIVE_BYTES);
-        let content: Bytes = run_with_timeout(DOWNLOAD_TIMEOUT, download).await?.into();
+        let content: Bytes = run_with_timeout(self.download_timeout, download)
+            .await?
+            .into();
         let fetched_at = self.clock.now();
         self.import_archive(content.clone(), fetched_at).await?;
 

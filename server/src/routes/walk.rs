@@ -6,9 +6,10 @@ use utoipa::IntoParams;
 
 use super::extract::ApiQuery;
 use crate::error::{ApiError, ErrorResponse};
+use crate::geography::Point;
 use crate::network::TransportMode;
 use crate::state::SharedState;
-use crate::walk::{Point, Walk};
+use crate::walk::Walk;
 
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]

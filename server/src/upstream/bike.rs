@@ -9,8 +9,8 @@ use serde_json::Value;
 
 use super::city::{CityApi, CityPage, check_freshness, parse_local_time};
 use super::client::UpstreamClient;
-use super::{UpstreamError, is_within_city, parse_rows};
-use crate::walk::Point;
+use super::{UpstreamError, parse_rows};
+use crate::geography::{Point, is_inside_city};
 
 const CITY_LIST_PATH: &str = "estacion-bicicleta.json";
 const PAGE_SIZE: &str = "500";
@@ -132,7 +132,7 @@ fn validate_reports(
     now: DateTime<Utc>,
 ) -> Result<Vec<StationReport>, UpstreamError> {
     let reports: Vec<_> = reports
-        .filter(|report| is_within_city(report.position))
+        .filter(|report| is_inside_city(report.position))
         .collect();
     let update_times = reports.iter().map(|report| report.updated_at);
     check_freshness(update_times, now, MAX_AGE)?;

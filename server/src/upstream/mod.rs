@@ -15,13 +15,6 @@ pub use error::UpstreamError;
 use serde::de::DeserializeOwned;
 use serde_json::Value;
 
-use crate::walk::Point;
-
-/// Rejects swapped axes, projected coordinates and null positions.
-pub fn is_within_city(point: Point) -> bool {
-    (41.4..=41.9).contains(&point.lat) && (-1.2..=-0.6).contains(&point.lon)
-}
-
 pub async fn run_with_timeout<T>(
     timeout: Duration,
     fetch: impl Future<Output = Result<T, UpstreamError>>,

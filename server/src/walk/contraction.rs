@@ -1,9 +1,9 @@
 //! Merges each chain of degree-2 nodes into one edge. Most nodes only describe the shape of a
 //! street, so the search visits a fraction of them.
 
-use super::projection::{Position, measure_distance};
 use super::segment_index::Segment;
 use super::topology::{AdjacencyList, Edge, Topology};
+use crate::geography::projection::{Position, measure_distance};
 
 /// Returns the junction graph and the geometry of its edges. `node_pairs` must be non-empty,
 /// connected, and free of duplicates and self-loops.

@@ -10,9 +10,9 @@ use std::path::Path;
 use anyhow::{Context, Result, ensure};
 use osmpbf::{Element, ElementReader};
 
-use super::point::Point;
-use super::projection::{Position, is_inside_city, project_point};
 use super::way_filter::is_walkable;
+use crate::geography::Point;
+use crate::geography::projection::{Position, is_inside_city, project_point};
 
 /// Returns the position of every node inside the city, and the walkable segments as pairs of
 /// indexes into those positions.

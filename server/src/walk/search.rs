@@ -3,8 +3,8 @@
 use std::cmp::Reverse;
 use std::collections::BinaryHeap;
 
-use super::projection::{Position, measure_distance};
 use super::topology::{EdgePoint, Topology};
+use crate::geography::projection::{Position, measure_distance};
 
 /// The memory of a search, reusable so that a search costs only what it visits.
 pub struct SearchState {

@@ -2,8 +2,8 @@
 
 use rstar::{AABB, PointDistance, RStarInsertionStrategy, RTree, RTreeObject, RTreeParams};
 
-use super::projection::{Position, measure_distance, measure_squared_distance};
 use super::topology::EdgePoint;
+use crate::geography::projection::{Position, measure_distance, measure_squared_distance};
 
 /// A straight part of an edge.
 #[derive(Clone, Copy)]

@@ -7,13 +7,13 @@ use super::component::retain_largest_component;
 use super::contraction::contract_chains;
 use super::import::read_streets;
 use super::model::{Walk, WalkError, WalkSample};
-use super::point::Point;
-use super::projection::{
-    Position, is_inside_city, measure_distance, project_point, unproject_position,
-};
 use super::search::{Search, SearchState};
 use super::segment_index::SegmentIndex;
 use super::topology::{EdgePoint, Topology};
+use crate::geography::Point;
+use crate::geography::projection::{
+    Position, is_inside_city, measure_distance, project_point, unproject_position,
+};
 
 /// Farther than this from every street, the straight line to one says little about the walk.
 const MAX_SNAP_DISTANCE_M: f32 = 500.0;

@@ -1,6 +1,6 @@
 //! The graph that the search runs on: junctions, and the edges between them.
 
-use super::projection::Position;
+use crate::geography::projection::Position;
 
 /// A street between two junctions, walkable in both directions.
 #[derive(Clone, Copy)]

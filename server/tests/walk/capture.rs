@@ -3,7 +3,8 @@
 use std::path::{Path, PathBuf};
 use std::sync::LazyLock;
 
-use cierzo_server::walk::{Point, StreetGraph};
+use cierzo_server::geography::Point;
+use cierzo_server::walk::StreetGraph;
 use geo::{Destination, Haversine};
 use proptest::strategy::{Strategy, ValueTree};
 use proptest::test_runner::TestRunner;

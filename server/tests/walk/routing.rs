@@ -2,7 +2,8 @@
 
 use std::sync::LazyLock;
 
-use cierzo_server::walk::{Point, StreetGraph, WalkError};
+use cierzo_server::geography::Point;
+use cierzo_server::walk::{StreetGraph, WalkError};
 
 use crate::get_fixture_path;
 

@@ -11,7 +11,7 @@ use std::collections::{BTreeSet, HashMap};
 use chrono::NaiveDate;
 pub use parser::parse_feed;
 
-use crate::walk::Point;
+use crate::geography::Point;
 
 pub struct Feed {
     pub stops: Vec<Stop>,

@@ -9,9 +9,8 @@ use super::calendar::read_services;
 use super::table::Column::{Optional, Required};
 use super::table::{Archive, IndexedRows, MEGABYTE, Table, parse_field};
 use super::{Feed, Route, RouteType, Service, Stop, StopTime, Trip};
+use crate::geography::{Point, is_inside_city};
 use crate::text::collapse_whitespace;
-use crate::upstream::is_within_city;
-use crate::walk::Point;
 
 const STOPS: Table<5> = Table {
     file_name: "stops.txt",
@@ -230,7 +229,7 @@ fn parse_position(lat: &str, lon: &str) -> Option<Point> {
         lat: lat.parse().ok()?,
         lon: lon.parse().ok()?,
     };
-    is_within_city(point).then_some(point)
+    is_inside_city(point).then_some(point)
 }
 
 fn parse_color(text: &str) -> Option<String> {

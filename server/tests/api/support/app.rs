@@ -46,6 +46,7 @@ impl TestApp {
         app
     }
 
+    /// `timeout` replaces the production timeouts of every source.
     pub async fn start_with_upstream_timeout(timeout: Duration) -> Self {
         let app = Self::load(tempfile::tempdir().unwrap(), &[], Some(timeout)).await;
         app.import_gtfs(GtfsBuilder::new().build()).await.unwrap();
@@ -91,7 +92,10 @@ impl TestApp {
         let mut config =
             Config::try_parse_from(["cierzo-server".to_owned()].into_iter().chain(arguments))
                 .unwrap();
-        config.upstream_timeout = upstream_timeout.unwrap_or(config.upstream_timeout);
+        if let Some(timeout) = upstream_timeout {
+            config.upstream_timeout = timeout;
+            config.gtfs_timeout = timeout;
+        }
 
         let clock = TestClock::new();
         let state = AppState::load(config, clock.clone()).await.unwrap();
