@@ -45,6 +45,6 @@ defineScreenshots('bike', [
   { name: 'chosen-without-location', path: '/bike/218', devSettings: { permission: 'denied' } },
   { name: 'unknown-station', path: '/bike/9999' },
   { name: 'search', path: '/bike/search', scenario: 'outOfServiceStation' },
-  { name: 'search-results', path: '/bike/search', interact: typeQuery('parque') },
+  { name: 'search-results', path: '/bike/search', interact: typeQuery('plaza') },
   { name: 'search-no-results', path: '/bike/search', interact: typeQuery('Teruel') },
 ]);

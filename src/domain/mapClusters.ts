@@ -5,9 +5,10 @@ import { getBounds, TILE_SIZE, type Camera, type Size } from './mapCamera';
 import type { Candidate } from './selection';
 
 /** In points. Wider than a cluster's symbol, so that neighbouring symbols rarely overlap. */
-const CLUSTER_RADIUS = 56;
+const CLUSTER_RADIUS = 64;
 /** A cluster's centre can be outside the viewport while one of its items is inside. */
 const VIEWPORT_MARGIN = 2 * CLUSTER_RADIUS;
+const ZOOM_TOLERANCE = 0.1;
 
 export type ClusterIndex<Item> = Supercluster<{ item: Item }>;
 
@@ -43,8 +44,8 @@ export function getVisibleGroups<Item extends Candidate>(
     width: size.width + 2 * VIEWPORT_MARGIN,
     height: size.height + 2 * VIEWPORT_MARGIN,
   });
-  // A native map reports a requested zoom of 16 as 15.99 or 16.01, which must be the same level.
-  const features = index.getClusters([west, south, east, north], Math.round(camera.zoom));
+  // A native map reports a requested zoom of 16 as 15.99, which must still be level 16.
+  const features = index.getClusters([west, south, east, north], camera.zoom + ZOOM_TOLERANCE);
 
   return features.map(({ properties, geometry }) => {
     if (!('cluster' in properties)) return { kind: 'item', item: properties.item };

@@ -20,13 +20,14 @@ export const MAP_COLORS: Record<ColorScheme, MapColors> = {
     water: '#B4D7F1',
     label: '#566270',
   },
+  // Lighter than a card, so that the floating controls and the clusters stand out.
   dark: {
-    land: '#151C25',
-    street: '#202934',
-    avenue: '#2C3744',
-    park: '#162A24',
-    water: '#11304A',
-    label: '#9BA8B6',
+    land: '#2A3441',
+    street: '#333F4D',
+    avenue: '#404D5D',
+    park: '#29443B',
+    water: '#173B5A',
+    label: '#B9C4D0',
   },
 };
 

@@ -6,7 +6,6 @@ import { AppText } from '@/components/common/AppText';
 import { FeedStatusBanner, type DatedFeed } from '@/components/common/FeedStatus';
 import { Icon } from '@/components/common/Icon';
 import { SummaryCard } from '@/components/common/SummaryCard';
-import { getNearestStations } from '@/domain/bikeStations';
 import { useIsFeedStale } from '@/hooks/useIsFeedStale';
 import { CARD_PADDING } from '@/theme/layout';
 import { useColors } from '@/theme/theme';
@@ -16,15 +15,17 @@ import { AlternativeStrip } from './AlternativeStrip';
 
 interface OutOfServiceCardProps {
   station: BikeStation;
-  stations: BikeStation[];
+  /** The nearest active station: to the rider when `isNearRider`, otherwise to `station`. */
+  alternative: BikeStation | undefined;
+  isNearRider: boolean;
   feed: DatedFeed;
 }
 
-export function OutOfServiceCard({ station, stations, feed }: OutOfServiceCardProps): ReactElement {
+export function OutOfServiceCard(props: OutOfServiceCardProps): ReactElement {
+  const { station, alternative, isNearRider, feed } = props;
   const { t } = useTranslation();
   const colors = useColors();
   const isStale = useIsFeedStale(feed);
-  const [alternative] = getNearestStations(stations, station, 1);
   return (
     <>
       <SummaryCard
@@ -34,7 +35,7 @@ export function OutOfServiceCard({ station, stations, feed }: OutOfServiceCardPr
               shownStation={station}
               alternative={alternative}
               need="active"
-              isNearRider={false}
+              isNearRider={isNearRider}
               isStale={isStale}
             />
           )

@@ -10,6 +10,8 @@ import type { BikeStation } from '@/types/models';
 
 /** Stations are about 250 m apart, so from this zoom their markers rarely overlap. */
 const STATION_ZOOM = 14;
+/** A preview cannot zoom in on a cluster, so it has none at any zoom that it uses. */
+const PREVIEW_STATION_ZOOM = 10;
 
 interface StationMapProps extends MapViewport {
   stations: BikeStation[];
@@ -45,7 +47,7 @@ export function StationMap(props: StationMapProps): ReactElement {
       {...viewport}
       items={activeStations}
       selectedItem={selectedStation}
-      minItemZoom={STATION_ZOOM}
+      minItemZoom={viewport.onCameraChange ? STATION_ZOOM : PREVIEW_STATION_ZOOM}
       describeItem={describeStation}
       describeCluster={(members) => {
         const total = members.reduce((sum, station) => sum + getAvailableCount(station, resource), 0);

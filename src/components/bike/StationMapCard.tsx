@@ -10,18 +10,19 @@ import type { BikeStation } from '@/types/models';
 
 import { ResourceSwitch, StationMap } from './StationMap';
 
-const MARKER_PADDING = 30;
+const MARKER_PADDING = 26;
 
 interface StationMapCardProps {
   station: BikeStation;
+  /** The stations to show with `station`. */
   stations: BikeStation[];
-  /** The points that must be in view besides `station`. */
-  surroundings: Coordinates[];
+  /** Null when the rider is too far away to keep in view. */
+  riderPosition: Coordinates | null;
   isStale: boolean;
 }
 
 export function StationMapCard(props: StationMapCardProps): ReactElement {
-  const { station, stations, surroundings, isStale } = props;
+  const { station, stations, riderPosition, isStale } = props;
   const { t } = useTranslation();
   const router = useRouter();
   const size = useMapPreviewSize();
@@ -35,7 +36,7 @@ export function StationMapCard(props: StationMapCardProps): ReactElement {
         }
       >
         <StationMap
-          camera={fitCamera([station, ...surroundings], size, MARKER_PADDING)}
+          camera={fitCamera([station, ...stations, riderPosition ?? station], size, MARKER_PADDING)}
           size={size}
           stations={stations}
           selectedStation={station}

@@ -5,9 +5,9 @@ import { Card } from '@/components/common/Card';
 import { FeedStatusBanner, type DatedFeed } from '@/components/common/FeedStatus';
 import { MapScreen } from '@/components/map/MapScreen';
 import type { BikeResource } from '@/domain/bikeStations';
-import { CITY_CAMERA, NEIGHBORHOOD_ZOOM, type Camera } from '@/domain/mapCamera';
+import { NEIGHBORHOOD_ZOOM } from '@/domain/mapCamera';
 import { useIsFeedStale } from '@/hooks/useIsFeedStale';
-import { useRiderCamera } from '@/hooks/useRiderCamera';
+import { useMapCamera } from '@/hooks/useMapCamera';
 import { SCREEN_MARGIN } from '@/theme/layout';
 import type { BikeStation } from '@/types/models';
 
@@ -26,12 +26,11 @@ export function StationMapScreen(props: StationMapScreenProps): ReactElement {
   const { stations, feed, initialStationId, initialResource } = props;
   const size = useWindowDimensions();
   const isStale = useIsFeedStale(feed);
-  const riderCamera = useRiderCamera();
   const [resource, setResource] = useState(initialResource);
   const [stationId, setStationId] = useState(initialStationId);
   const station = stations.find(({ id }) => id === stationId);
-  const [camera, setCamera] = useState<Camera>(
-    station ? { lat: station.lat, lon: station.lon, zoom: NEIGHBORHOOD_ZOOM } : (riderCamera ?? CITY_CAMERA),
+  const [camera, setCamera] = useMapCamera(
+    () => station && { lat: station.lat, lon: station.lon, zoom: NEIGHBORHOOD_ZOOM },
   );
 
   return (
@@ -44,12 +43,12 @@ export function StationMapScreen(props: StationMapScreenProps): ReactElement {
       }
       footer={
         <>
-          <FeedStatusBanner feed={feed} content="counts" />
           {station && (
             <Card>
               <NumberedStationRow station={station} isStale={isStale} hasChevron />
             </Card>
           )}
+          <FeedStatusBanner feed={feed} content="counts" />
         </>
       }
       onRecenter={setCamera}

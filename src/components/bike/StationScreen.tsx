@@ -9,6 +9,7 @@ import { SectionLabel } from '@/components/common/SectionLabel';
 import { SelectionHeader } from '@/components/common/SelectionHeader';
 import { TabScreen } from '@/components/common/TabScreen';
 import { getNearestStations, isActiveStation, LISTED_STATION_COUNT } from '@/domain/bikeStations';
+import { getDistanceMeters } from '@/domain/geo';
 import type { SelectionReason } from '@/domain/selection';
 import { useIsFeedStale } from '@/hooks/useIsFeedStale';
 import { toStationShortcut } from '@/hooks/useOpenStation';
@@ -44,12 +45,15 @@ export function StationScreen(props: StationScreenProps): ReactElement {
 
   const walkable = ranking.filter((entry) => entry.walk);
   const riderRows = walkable.slice(0, LISTED_STATION_COUNT);
-  const isNearRider = riderRows.some((row) => row.station.id === station.id);
+  // By distance, because a station that is out of service is in no row.
+  const isNearRider =
+    position !== null &&
+    riderRows.some((row) => getDistanceMeters(position, station) <= getDistanceMeters(position, row.station));
   const otherStations = stations.filter(({ id }) => id !== station.id);
   const neighbors = getNearestStations(otherStations, station, LISTED_STATION_COUNT);
   const hasRiderRows = riderRows.length > 0;
   const rows = hasRiderRows ? riderRows : neighbors.map((neighbor) => ({ station: neighbor, walk: null }));
-  const surroundings = isNearRider && position ? [position, ...rows.map((row) => row.station)] : neighbors;
+  const walkOrder = isNearRider ? walkable.map((entry) => entry.station) : [];
 
   return (
     <TabScreen
@@ -73,17 +77,17 @@ export function StationScreen(props: StationScreenProps): ReactElement {
       onRefresh={feed.refresh}
     >
       {isActiveStation(station) ? (
-        <StationCard
+        <StationCard station={station} stations={stations} walkOrder={walkOrder} feed={feed} />
+      ) : (
+        <OutOfServiceCard
           station={station}
-          stations={stations}
-          walkOrder={isNearRider ? walkable.map((entry) => entry.station) : []}
+          alternative={walkOrder[0] ?? neighbors[0]}
+          isNearRider={isNearRider}
           feed={feed}
         />
-      ) : (
-        <OutOfServiceCard station={station} stations={stations} feed={feed} />
       )}
       <LocationBanner reason={reason} destination={station} onChoose={onSearch} />
-      {!isNearRider && rows.length > 0 && (
+      {rows.length > 0 && !rows.some((row) => row.station.id === station.id) && (
         <SectionLabel>{hasRiderRows ? t('bike.nearRider') : t('bike.nearStation')}</SectionLabel>
       )}
       <ListCard>
@@ -96,7 +100,12 @@ export function StationScreen(props: StationScreenProps): ReactElement {
           />
         ))}
       </ListCard>
-      <StationMapCard station={station} stations={stations} surroundings={surroundings} isStale={isStale} />
+      <StationMapCard
+        station={station}
+        stations={isNearRider ? walkOrder.slice(0, LISTED_STATION_COUNT) : neighbors}
+        riderPosition={isNearRider ? position : null}
+        isStale={isStale}
+      />
     </TabScreen>
   );
 }

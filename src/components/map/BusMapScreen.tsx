@@ -6,8 +6,8 @@ import { useWindowDimensions } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { LineBadge } from '@/components/common/LineBadge';
 import { ListRow } from '@/components/common/ListRow';
-import { CITY_CAMERA, fitCamera, type Camera, type Size } from '@/domain/mapCamera';
-import { useRiderCamera } from '@/hooks/useRiderCamera';
+import { fitCamera, type Camera, type Size } from '@/domain/mapCamera';
+import { useMapCamera } from '@/hooks/useMapCamera';
 import type { MapRoute } from '@/services/mapTypes';
 import { MAP_COLORS, MARKER_COLORS, useMapScheme } from '@/theme/mapColors';
 import type { BusLine, BusPole } from '@/types/models';
@@ -59,14 +59,13 @@ export function BusMapScreen({ lines, poles, lineId, poleId }: BusMapScreenProps
   const router = useRouter();
   const size = useWindowDimensions();
   const mapColors = MAP_COLORS[useMapScheme()];
-  const riderCamera = useRiderCamera();
   const [selectedLineId, setSelectedLineId] = useState(lineId);
   const line = lines.find(({ id }) => id === selectedLineId);
   const linkedPole = poles.find(({ id }) => id === poleId);
 
-  const [camera, setCamera] = useState((): Camera => {
+  const [camera, setCamera] = useMapCamera(() => {
     if (linkedPole) return { lat: linkedPole.lat, lon: linkedPole.lon, zoom: POLE_ZOOM };
-    return line ? fitLine(line, poles, size) : (riderCamera ?? CITY_CAMERA);
+    return line && fitLine(line, poles, size);
   });
   const shownPoles = useMemo(() => (line ? getLinePoles(line, poles) : poles), [line, poles]);
   const routes = useMemo(() => {

@@ -8,7 +8,7 @@ import { SCREEN_MARGIN } from '@/theme/layout';
 import { MAP_CONTROL_SHADOW } from '@/theme/mapColors';
 import { useColors } from '@/theme/theme';
 
-export const MAP_PREVIEW_HEIGHT = 200;
+export const MAP_PREVIEW_HEIGHT = 172;
 
 /** The size of a `MapPreviewCard` in a screen's column of cards. */
 export function useMapPreviewSize(): Size {

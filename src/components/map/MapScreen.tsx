@@ -2,7 +2,7 @@ import { useIsFocused, useRouter } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/common/IconButton';
@@ -53,7 +53,15 @@ export function MapScreen({ mode, filter, footer, onRecenter, children }: MapScr
             onPress={() => onRecenter(riderCamera ?? CITY_CAMERA)}
             style={[styles.recenter, { backgroundColor: colors.card }]}
           />
-          {footer}
+          {footer ? (
+            <ScrollView
+              alwaysBounceVertical={false}
+              style={styles.cards}
+              contentContainerStyle={styles.cardsContent}
+            >
+              {footer}
+            </ScrollView>
+          ) : null}
         </View>
       </View>
       <View style={StyleSheet.absoluteFill}>{children}</View>
@@ -68,10 +76,11 @@ const styles = StyleSheet.create({
   footer: {
     flex: 1,
     justifyContent: 'flex-end',
-    gap: CARD_GAP,
-    paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: ATTRIBUTION_HEIGHT,
     pointerEvents: 'box-none',
   },
-  recenter: { alignSelf: 'flex-end', boxShadow: MAP_CONTROL_SHADOW },
+  // At large text sizes the cards would cover the map and the controls, so they scroll.
+  cards: { flexGrow: 0, maxHeight: '55%', marginBottom: -CARD_GAP },
+  cardsContent: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: CARD_GAP, gap: CARD_GAP },
+  recenter: { alignSelf: 'flex-end', marginRight: SCREEN_MARGIN, boxShadow: MAP_CONTROL_SHADOW },
 });

@@ -44,7 +44,7 @@ export function MarkerSymbol({ shape, color, text, isSelected }: MarkerAppearanc
           <AppText
             color={WHITE}
             maxFontSizeMultiplier={1}
-            style={[styles.text, text.length > 2 && styles.longText]}
+            style={[styles.text, isSelected && styles.selectedText, text.length > 2 && styles.longText]}
           >
             {text}
           </AppText>
@@ -59,5 +59,6 @@ const styles = StyleSheet.create({
   halo: { position: 'absolute' },
   symbol: { borderWidth: 2.5, borderColor: WHITE, alignItems: 'center', justifyContent: 'center' },
   text: { fontFamily: FONTS.figure, fontSize: 16, lineHeight: 19 },
+  selectedText: { fontSize: 20, lineHeight: 24 },
   longText: { fontSize: 13 },
 });
