@@ -43,7 +43,7 @@ export function getBodyLength(text: string): number {
   return [...normalizeBody(text)].length;
 }
 
-/** Each error message is a key of `feedback.errors`. */
+/** The error messages are codes: the composer words them in the rider's language. */
 export const bodySchema = string()
   .defined()
   .test('minLength', 'empty', (text) => getBodyLength(text) > 0)

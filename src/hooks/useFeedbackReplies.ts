@@ -29,5 +29,5 @@ export function useFeedbackReplies({ isEnabled, intervalMs }: ReplyPollingOption
     staleTime: intervalMs,
     refetchInterval: intervalMs,
   });
-  return { hasFailed: errorUpdatedAt > dataUpdatedAt };
+  return { hasFailed: canMakeRequests && errorUpdatedAt > dataUpdatedAt };
 }

@@ -16,7 +16,7 @@ import { useServices } from '@/providers/ServicesContext';
 import { playLightHaptic } from '@/services/haptics';
 import { getNowMs } from '@/stores/clockStore';
 import { enqueueMessage, saveDraft, useFeedbackDraftStore } from '@/stores/feedbackStore';
-import { SCREEN_MARGIN, TOUCH_TARGET } from '@/theme/layout';
+import { SCREEN_MARGIN } from '@/theme/layout';
 import { useColors } from '@/theme/theme';
 
 import { AttachmentToggle } from './AttachmentToggle';
@@ -125,11 +125,11 @@ export function Composer(): ReactElement {
 
 const styles = StyleSheet.create({
   composer: { paddingHorizontal: SCREEN_MARGIN, borderTopWidth: 1 },
-  optionsRow: { minHeight: TOUCH_TARGET - 14, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  optionsRow: { minHeight: 34, flexDirection: 'row', alignItems: 'center', gap: 12 },
   counter: { flexGrow: 1, flexShrink: 0, textAlign: 'right', fontVariant: ['tabular-nums'] },
-  inputRow: { marginTop: -4, flexDirection: 'row', alignItems: 'flex-end', gap: 10 },
+  inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 10 },
   input: { flex: 1 },
-  inputContent: { maxHeight: 132 },
+  inputContent: { maxHeight: 132, paddingTop: 14, paddingBottom: 14 },
   sendButton: { marginBottom: 4 },
   error: { marginTop: 6, marginHorizontal: 4 },
 });

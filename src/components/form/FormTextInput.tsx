@@ -15,10 +15,14 @@ interface FormTextInputProps<Values extends FieldValues> extends Omit<
   label: string;
 }
 
-/** A Paper input bound to a field of a react-hook-form form. */
+/**
+ * A Paper input bound to a field of a react-hook-form form. `label` is its placeholder and spoken name:
+ * Paper's floating label would overlap a text that scrolls.
+ */
 export function FormTextInput<Values extends FieldValues>({
   control,
   name,
+  label,
   ...props
 }: FormTextInputProps<Values>): ReactElement {
   const colors = useColors();
@@ -26,9 +30,11 @@ export function FormTextInput<Values extends FieldValues>({
   return (
     <TextInput
       mode="outlined"
-      accessibilityLabel={props.label}
+      accessibilityLabel={label}
+      placeholder={label}
+      outlineColor={colors.divider}
       outlineStyle={styles.outline}
-      theme={{ colors: { background: colors.card } }}
+      style={{ backgroundColor: colors.background }}
       {...props}
       value={field.value}
       error={fieldState.invalid}

@@ -27,15 +27,17 @@ export function ThemePicker(): ReactElement {
             onPress={() => updateSettings({ theme })}
             style={({ pressed }) => [styles.option, pressed && styles.pressed]}
           >
-            <View style={[styles.frame, { borderColor: isSelected ? colors.accent : colors.divider }]}>
-              <ThemePreview scheme={theme === 'dark' ? 'dark' : 'light'} />
-              {theme === 'system' && (
-                <View style={styles.rightHalf}>
-                  <View style={styles.fullWidth}>
-                    <ThemePreview scheme="dark" />
+            <View style={[styles.frame, { borderColor: isSelected ? colors.accent : 'transparent' }]}>
+              <View style={[styles.preview, { borderColor: colors.divider }]}>
+                <ThemePreview scheme={theme === 'dark' ? 'dark' : 'light'} />
+                {theme === 'system' && (
+                  <View style={styles.rightHalf}>
+                    <View style={styles.fullWidth}>
+                      <ThemePreview scheme="dark" />
+                    </View>
                   </View>
-                </View>
-              )}
+                )}
+              </View>
             </View>
             <View style={styles.label}>
               {isSelected && <Icon name="check-circle" color={color} size={16} />}
@@ -51,10 +53,11 @@ export function ThemePicker(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', gap: 10 },
+  options: { marginHorizontal: -4, flexDirection: 'row', gap: 4 },
   option: { flex: 1, gap: 6 },
   pressed: { opacity: 0.6 },
-  frame: { height: 70, borderRadius: 13, borderWidth: 2, overflow: 'hidden' },
+  frame: { padding: 2, borderRadius: 15, borderWidth: 2 },
+  preview: { height: 70, borderRadius: 11, borderWidth: 1, overflow: 'hidden' },
   rightHalf: { position: 'absolute', top: 0, bottom: 0, right: 0, width: '50%', overflow: 'hidden' },
   fullWidth: { position: 'absolute', top: 0, bottom: 0, right: 0, width: '200%' },
   label: {

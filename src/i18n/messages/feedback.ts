@@ -8,7 +8,7 @@ export const en = {
   unread_other: '{{count}} unread replies',
   empty: {
     title: 'Tell us what you think',
-    message: 'A wrong time, a misplaced stop, an idea? Write to us and our reply will appear right here.',
+    message: 'A wrong time, a misplaced stop, an idea? Write to us and we will reply here.',
   },
   audience:
     'This reaches the people who make Cierzo, not the tram, bus or Bizi operators. Your message includes the app version ({{appVersion}}).',
@@ -19,8 +19,8 @@ export const en = {
   attached: 'Attached: {{name}}',
   errors: {
     empty: 'Write a message first.',
-    tooLong_one: 'That is {{count}} character too long. Shorten it, or send it in parts.',
-    tooLong_other: 'That is {{count}} characters too long. Shorten it, or send it in parts.',
+    tooLong_one: '{{count}} character too long. Shorten or split it.',
+    tooLong_other: '{{count}} characters too long. Shorten or split it.',
   },
   status: { sending: 'Sending…', waiting: 'Will be sent when you are back online', sent: 'Sent {{time}}' },
   failures: {
@@ -32,10 +32,10 @@ export const en = {
   discard: {
     action: 'Discard',
     title: 'Discard this message?',
-    message: 'It has not been sent, and you will lose its text.',
+    message: 'It was not sent, and its text will be lost.',
     confirm: 'Discard message',
   },
-  repliesUnavailable: "We can't check for replies right now. Cierzo will keep trying.",
+  repliesUnavailable: "We can't check for replies right now.",
 };
 
 export const es: typeof en = {
@@ -59,8 +59,8 @@ export const es: typeof en = {
   attached: 'Adjunto: {{name}}',
   errors: {
     empty: 'Escribe algo antes de enviar.',
-    tooLong_one: 'Sobra {{count}} carácter. Acórtalo o envíalo en varias partes.',
-    tooLong_other: 'Sobran {{count}} caracteres. Acórtalo o envíalo en varias partes.',
+    tooLong_one: 'Sobra {{count}} carácter. Acórtalo o divídelo.',
+    tooLong_other: 'Sobran {{count}} caracteres. Acórtalo o divídelo.',
   },
   status: { sending: 'Enviando…', waiting: 'Se enviará cuando tengas conexión', sent: 'Enviado {{time}}' },
   failures: {
@@ -75,5 +75,5 @@ export const es: typeof en = {
     message: 'No se ha enviado y perderás lo que has escrito.',
     confirm: 'Descartar mensaje',
   },
-  repliesUnavailable: 'Ahora mismo no podemos comprobar si hay respuestas. Seguimos intentándolo.',
+  repliesUnavailable: 'Ahora mismo no podemos ver si hay respuestas.',
 };

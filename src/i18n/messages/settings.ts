@@ -13,7 +13,7 @@ export const en = {
   routing: {
     title: 'Walk along streets',
     on: 'Sends your position rounded to about 100 m, never the exact one.',
-    off: 'Walks are estimated from a straight line. No position is sent.',
+    off: 'Walks are estimated from a straight line. No coordinates are sent.',
   },
   pins: {
     title: 'Pinned stops',
@@ -47,7 +47,7 @@ export const en = {
     topics: {
       stops: {
         title: 'The stops you look at',
-        text: 'To get times and walks, Cierzo sends our server the number of the stop, pole or station, with nothing that identifies you.',
+        text: 'To get times and walks, Cierzo sends our server the number of the stop, pole or station, with nothing that identifies you. That is often the nearest one, so it hints at where you are.',
       },
       area: {
         title: 'Your area, rounded',
@@ -84,7 +84,7 @@ export const en = {
     unofficial: 'Unofficial app',
     estimates: {
       title: 'Times are estimates',
-      text: 'They are the service’s own forecasts and can change. Cierzo works out those marked ~. Bike counts refresh every few minutes.',
+      text: 'They are the service’s own forecasts and can change. Those with a ~ in front are worked out by Cierzo. Bike counts refresh every few minutes.',
     },
     section: 'Where the data comes from',
     city: {
@@ -123,7 +123,7 @@ export const es: typeof en = {
   routing: {
     title: 'Ruta por calles',
     on: 'Envía tu ubicación redondeada a unos 100 m, nunca la exacta.',
-    off: 'El camino se estima en línea recta. No se envía tu ubicación.',
+    off: 'El camino se estima en línea recta. No se envían coordenadas.',
   },
   pins: {
     title: 'Paradas fijadas',
@@ -157,7 +157,7 @@ export const es: typeof en = {
     topics: {
       stops: {
         title: 'Las paradas que consultas',
-        text: 'Para darte tiempos y distancias, Cierzo envía a nuestro servidor el número de la parada, el poste o la estación, sin nada que te identifique.',
+        text: 'Para darte tiempos y distancias, Cierzo envía a nuestro servidor el número de la parada, el poste o la estación, sin nada que te identifique. Suele ser la más cercana, así que da una idea de por dónde estás.',
       },
       area: {
         title: 'Tu zona, redondeada',
