@@ -33,11 +33,13 @@ function resetStore<State>(store: PersistedStore<State>, keptFields?: Partial<St
   store.setState({ ...store.getInitialState(), ...keptFields });
 }
 
-/** Returns every store to its defaults, without showing the welcome screen again. */
+/** Returns every store to its defaults, but never shows the welcome screen or resumes street routing. */
 export function eraseStores(): void {
+  const { hasCompletedOnboarding, isStreetRoutingEnabled } = useSettingsStore.getState();
+  const keptSettings = { hasCompletedOnboarding, isStreetRoutingEnabled };
   for (const store of PERSISTED_STORES) {
     if (store === useFeedbackStore) eraseThread();
-    else if (store === useSettingsStore) resetStore(useSettingsStore, { hasCompletedOnboarding: true });
+    else if (store === useSettingsStore) resetStore(useSettingsStore, keptSettings);
     else resetStore(store as PersistedStore<object>);
   }
 }

@@ -50,6 +50,14 @@ test('returns the settings to their defaults and stays on the screen', async () 
   expect(screen.getByRole('radio', { name: 'Normal' })).toBeChecked();
 });
 
+test('does not turn street routing back on', async () => {
+  await seedStore('settings', { isStreetRoutingEnabled: false });
+  await renderApp({ path: '/settings' });
+  await deleteData();
+  await advanceTime(1000);
+  expect(screen.getByRole('switch', { name: 'Walk along streets' })).not.toBeChecked();
+});
+
 test('erases the cached walks and arrivals from storage', async () => {
   await renderApp({ position });
   expect(await readStorage()).toContain('cierzo.cache-["walk"');

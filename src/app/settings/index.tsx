@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';
@@ -28,10 +29,14 @@ export default function SettingsRoute(): ReactElement {
     <SettingsPage title={t('common.settings')}>
       <ListCard>
         <ListRow
-          leading={<IconTile icon="message-text-outline" tone={hasFailedMessage ? 'error' : undefined} />}
+          leading={
+            <View>
+              <IconTile icon="message-text-outline" tone={hasFailedMessage ? 'error' : undefined} />
+              <UnreadBadge count={unreadCount} style={styles.badge} />
+            </View>
+          }
           title={t('feedback.title')}
           subtitle={unreadCount > 0 ? t('feedback.unread', { count: unreadCount }) : feedbackHint}
-          trailing={<UnreadBadge count={unreadCount} />}
           hasChevron
           onPress={() => router.navigate('/settings/feedback')}
         />
@@ -66,3 +71,7 @@ export default function SettingsRoute(): ReactElement {
     </SettingsPage>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: { position: 'absolute', top: -6, right: -7 },
+});

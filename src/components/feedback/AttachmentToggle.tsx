@@ -41,6 +41,6 @@ export function AttachmentToggle({
 
 const styles = StyleSheet.create({
   toggle: { flexShrink: 1, minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 8 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, paddingVertical: 6 },
   pressed: { opacity: 0.6 },
 });

@@ -12,7 +12,7 @@ export const en = {
   },
   routing: {
     title: 'Walk along streets',
-    on: 'Sends your position rounded to about 100 m, never the exact one.',
+    on: 'Sends your position rounded to about 100\u00a0m, never the exact one.',
     off: 'Walks are estimated from a straight line. No coordinates are sent.',
   },
   pins: {
@@ -51,7 +51,7 @@ export const en = {
       },
       area: {
         title: 'Your area, rounded',
-        text: 'To measure a walk, your position is rounded to a grid of about 110 × 85 m. Our server gets only that grid point and does not store it. Turn off “Walk along streets” and it is not sent.',
+        text: 'To measure a walk, your position is rounded to a grid of about 110\u00a0×\u00a085\u00a0m. Our server gets only that grid point and does not store it. Turn off “Walk along streets” and it is not sent.',
       },
       feedback: {
         title: 'Your messages',
@@ -122,7 +122,7 @@ export const es: typeof en = {
   },
   routing: {
     title: 'Ruta por calles',
-    on: 'Envía tu ubicación redondeada a unos 100 m, nunca la exacta.',
+    on: 'Envía tu ubicación redondeada a unos 100\u00a0m, nunca la exacta.',
     off: 'El camino se estima en línea recta. No se envían coordenadas.',
   },
   pins: {
@@ -161,7 +161,7 @@ export const es: typeof en = {
       },
       area: {
         title: 'Tu zona, redondeada',
-        text: 'Para medir el camino a pie, tu ubicación se redondea a una cuadrícula de unos 110 × 85 m. Nuestro servidor solo recibe ese punto y no lo guarda. Si desactivas «Ruta por calles», no se envía.',
+        text: 'Para medir el camino a pie, tu ubicación se redondea a una cuadrícula de unos 110\u00a0×\u00a085\u00a0m. Nuestro servidor solo recibe ese punto y no lo guarda. Si desactivas «Ruta por calles», no se envía.',
       },
       feedback: {
         title: 'Tus mensajes',
