@@ -36,7 +36,8 @@ export function WalkingSection(): ReactElement {
           subtitle={t(isRoutingEnabled ? 'settings.routing.on' : 'settings.routing.off')}
           action={
             <Switch
-              aria-label={t('settings.routing.title')}
+              accessible
+              accessibilityLabel={t('settings.routing.title')}
               value={isRoutingEnabled}
               hitSlop={10}
               onValueChange={(isStreetRoutingEnabled) => updateSettings({ isStreetRoutingEnabled })}
