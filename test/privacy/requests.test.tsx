@@ -27,6 +27,7 @@ const SCREEN_PATHS = [
   '/settings',
   '/settings/privacy',
   '/settings/sources',
+  '/settings/widgets',
 ];
 
 async function navigateTo(path) {
