@@ -7,7 +7,7 @@ defineScreenshots('widgets', [
   {
     name: 'pole-search',
     path: '/settings/widget-target?mode=bus',
-    interact: (page) => page.getByPlaceholder(/Pole number|Número de poste/).fill('1'),
+    interact: (page) => page.getByPlaceholder(/Pole or street|Poste o calle/).fill('1'),
   },
   { name: 'stations-unavailable', path: '/settings/widget-target?mode=bike', scenario: 'outage' },
 ]);

@@ -25,7 +25,7 @@ function createServicesWithBikeWidget() {
 test('a pole found by its street becomes the target of the bus widgets', async () => {
   await renderWidgetApp({ path });
   await pressButton('Bus, Nearest pole');
-  await fireEvent.changeText(screen.getByPlaceholderText('Pole number or street'), ' CORTES ');
+  await fireEvent.changeText(screen.getByPlaceholderText('Pole or street'), ' CORTES ');
   await pressButton('Hernán Cortés, Pole 502');
 
   expect(getButton('Bus, Hernán Cortés · Pole 502')).toBeOnTheScreen();
@@ -69,6 +69,12 @@ test('a placed widget can return to the default', async () => {
   await pressButton(/^Bike widget, Los Sitios/);
   await pressButton(/^Default/);
   expect(getButton('Bike widget, Nearest station (default)')).toBeOnTheScreen();
+});
+
+test('the picker shows the current target although it is not nearby', async () => {
+  await seedTarget('bus', { id: HERNAN_CORTES.id, name: HERNAN_CORTES.street });
+  await renderWidgetApp({ path: '/settings/widget-target?mode=bus', position: null });
+  expect(getButton('Hernán Cortés, Pole 502, selected')).toBeOnTheScreen();
 });
 
 test('a search without matches says so', async () => {

@@ -72,13 +72,14 @@ export function TargetPicker({ mode, widgetId, onDone }: TargetPickerProps): Rea
   const insets = useSafeAreaInsets();
   const [query, setQuery] = useState('');
   const { data: items, problem, refresh } = useWidgetCatalog(mode);
-  const results = useSearch(items ?? NO_ITEMS, getSearchFields, query);
+  const results = useSearch(items ?? NO_ITEMS, getSearchFields, query).slice(0, MAX_RESULT_COUNT);
   const { favorites, recents } = getShortcuts(useShortcutStore(), mode);
   const configs = useWidgetStore((state) => state.configs);
 
   const isPlacedWidget = widgetId !== mode;
   const defaultTarget = getTarget(configs, { mode, widgetId: mode });
   const currentTarget = isPlacedWidget ? findConfig(configs, widgetId)?.target : defaultTarget.target;
+  const pinnedItem = items?.find(({ id }) => id === currentTarget);
 
   const selectTarget = (target: WidgetTarget | null): void => {
     setWidgetTarget({ mode, widgetId }, target);
@@ -92,7 +93,7 @@ export function TargetPicker({ mode, widgetId, onDone }: TargetPickerProps): Rea
       <>
         <SectionLabel>{title}</SectionLabel>
         <ListCard>
-          {sectionItems.slice(0, MAX_RESULT_COUNT).map((item) => (
+          {sectionItems.map((item) => (
             <OptionRow
               key={item.id}
               title={item.name}
@@ -127,6 +128,15 @@ export function TargetPicker({ mode, widgetId, onDone }: TargetPickerProps): Rea
           isSelected={currentTarget === NEAREST_TARGET}
           onPress={() => selectTarget({ target: NEAREST_TARGET, name: '' })}
         />
+        {pinnedItem && (
+          <OptionRow
+            icon="pin"
+            title={pinnedItem.name}
+            subtitle={formatItemNumber(t, mode, pinnedItem)}
+            isSelected
+            onPress={onDone}
+          />
+        )}
       </ListCard>
       {renderSection(t('common.favorites'), findItems(favorites))}
       {renderSection(t('common.recent'), findItems(recents))}

@@ -45,7 +45,7 @@ export const en = {
     },
     android: {
       defaultsHint:
-        'New widgets follow these choices. “Nearest” is the one closest to where you last opened Cierzo.',
+        'Widgets follow these choices unless you give one its own. “Nearest” is the one closest to where you last opened Cierzo.',
       homeScreen: {
         title: 'Home screen',
         steps: 'Touch and hold an empty area, tap Widgets, and find Cierzo. Stretch it to see more.',
@@ -60,7 +60,7 @@ export const en = {
     subtitle: 'Choose what it shows',
     useDefault: 'Default',
     nearestHint: 'Changes as you move around the city',
-    search: { tram: 'Stop name', bus: 'Pole number or street', bike: 'Station name or number' },
+    search: { tram: 'Stop name', bus: 'Pole or street', bike: 'Name or number' },
     searchHint: 'Check the spelling, or type fewer words.',
     number: { bus: 'Pole {{number}}', bike: 'Station {{number}}' },
     selected: 'selected',
@@ -115,7 +115,7 @@ export const es: typeof en = {
     },
     android: {
       defaultsHint:
-        'Los widgets nuevos muestran lo que elijas aquí. Lo más cercano se calcula desde donde abriste Cierzo por última vez.',
+        'Los widgets muestran lo que elijas aquí, salvo los que cambies uno a uno. Lo más cercano se calcula desde donde abriste Cierzo por última vez.',
       homeScreen: {
         title: 'Pantalla de inicio',
         steps: 'Mantén pulsada una zona vacía, toca Widgets y busca Cierzo. Ensánchalo para ver más.',
@@ -131,9 +131,9 @@ export const es: typeof en = {
     useDefault: 'Por defecto',
     nearestHint: 'Cambia según te mueves por la ciudad',
     search: {
-      tram: 'Nombre de la parada',
-      bus: 'Número de poste o calle',
-      bike: 'Nombre o número de estación',
+      tram: 'Nombre de parada',
+      bus: 'Poste o calle',
+      bike: 'Nombre o número',
     },
     searchHint: 'Revisa lo que has escrito o prueba con menos palabras.',
     number: { bus: 'Poste {{number}}', bike: 'Estación {{number}}' },
