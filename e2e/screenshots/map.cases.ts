@@ -11,7 +11,7 @@ async function zoomOut(page: Page) {
 defineScreenshots('map', [
   { name: 'bus', path: '/bus/map' },
   { name: 'bus-line', path: '/bus/map?lineId=35' },
-  { name: 'bus-pole', path: '/bus/map?poleId=433' },
+  { name: 'bus-pole', path: '/bus/map?poleId=80' },
   { name: 'bus-location-denied', path: '/bus/map', devSettings: { permission: 'denied' } },
   { name: 'bike', path: '/bike/map?stationId=201' },
   { name: 'bike-docks-clustered', path: '/bike/map?resource=docks', interact: zoomOut },
