@@ -1,18 +1,27 @@
 //! JSON responses that are serialised and compressed once and then served many times.
 
+use std::cell::RefCell;
 use std::convert::Infallible;
-use std::io::Write;
 
+use anyhow::ensure;
 use axum::body::Body;
 use axum::extract::FromRequestParts;
 use axum::http::request::Parts;
 use axum::http::{HeaderValue, StatusCode, header};
 use axum::response::Response;
 use bytes::Bytes;
-use flate2::Compression;
-use flate2::write::GzEncoder;
+use flate2::{Compress, Compression, FlushCompress, Status};
 use serde::Serialize;
 use sha2::{Digest, Sha256};
+
+const GZIP_WINDOW_BITS: u8 = 15;
+
+thread_local! {
+    /// Reused, because glibc fragments the freed state of a compressor: a new one for each
+    /// response leaves about 190 kB resident per cached pole.
+    static COMPRESSOR: RefCell<Compress> =
+        RefCell::new(Compress::new_gzip(Compression::best(), GZIP_WINDOW_BITS));
+}
 
 pub struct PreparedResponse {
     identity_body: Bytes,
@@ -26,14 +35,12 @@ impl PreparedResponse {
     /// revalidate, because it corrects its clock from the `Date` header.
     pub fn new(body: &impl Serialize, shared_max_age_s: u32) -> anyhow::Result<Self> {
         let json = serde_json::to_vec(body)?;
-        let mut encoder = GzEncoder::new(Vec::new(), Compression::best());
-        encoder.write_all(&json)?;
         Ok(Self {
             // Weak, because both encodings share it.
             etag: format!("W/\"{}\"", hash_content(&json)).try_into()?,
             cache_control: format!("max-age=0, s-maxage={shared_max_age_s}").try_into()?,
-            gzip_body: encoder.finish()?.into(),
-            identity_body: json.into(),
+            gzip_body: compress_gzip(&json)?,
+            identity_body: json.into_boxed_slice().into(),
         })
     }
 
@@ -78,6 +85,20 @@ impl PreparedResponse {
         );
         response
     }
+}
+
+fn compress_gzip(content: &[u8]) -> anyhow::Result<Bytes> {
+    // Above deflate's worst case, including the gzip header and trailer.
+    let mut output = Vec::with_capacity(content.len() + content.len() / 4 + 64);
+    let status = COMPRESSOR.with_borrow_mut(|compressor| {
+        compressor.reset();
+        compressor.compress_vec(content, &mut output, FlushCompress::Finish)
+    })?;
+    ensure!(
+        status == Status::StreamEnd,
+        "the gzip output exceeds its buffer"
+    );
+    Ok(Bytes::copy_from_slice(&output))
 }
 
 /// The first 64 bits of the SHA-256 digest, in hexadecimal.

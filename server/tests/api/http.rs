@@ -31,14 +31,21 @@ async fn unsupported_method_has_the_error_shape() {
 #[tokio::test]
 async fn gzip_body_decodes_to_the_identity_body() {
     let app = TestApp::start().await;
-    let response = app
-        .get_with_headers("/static/network", &[("accept-encoding", "br, GZIP;q=0.8")])
-        .await;
-    assert_eq!(response.get_header("content-encoding"), Some("gzip"));
-    assert_eq!(
-        read_to_string(GzDecoder::new(&*response.body)).unwrap(),
-        app.get("/static/network").await.body
-    );
+    // The two timetables are compressed one after the other on this thread.
+    for uri in [
+        "/static/network",
+        "/timetable?mode=bus&stopId=10",
+        "/timetable?mode=bus&stopId=11",
+    ] {
+        let response = app
+            .get_with_headers(uri, &[("accept-encoding", "br, GZIP;q=0.8")])
+            .await;
+        assert_eq!(response.get_header("content-encoding"), Some("gzip"));
+        assert_eq!(
+            read_to_string(GzDecoder::new(&*response.body)).unwrap(),
+            app.get(uri).await.body
+        );
+    }
 }
 
 #[tokio::test]
