@@ -46,7 +46,7 @@ export function createTheme(scheme: ColorScheme, accentName: AccentName): AppThe
       outline: tokens.secondaryText,
       outlineVariant: tokens.divider,
       error: tokens.tones.error.text,
-      backdrop: 'rgba(12, 17, 23, 0.6)',
+      backdrop: 'rgba(0, 0, 0, 0.6)',
       elevation: {
         level0: 'transparent',
         level1: card,

@@ -31,7 +31,11 @@ export function AppDialog({
   const colors = useColors();
   return (
     <Portal>
-      <Dialog visible={isVisible} onDismiss={onDismiss} style={styles.dialog}>
+      <Dialog
+        visible={isVisible}
+        onDismiss={onDismiss}
+        style={[styles.dialog, { borderColor: colors.divider }]}
+      >
         <ScrollView style={styles.scrollView}>
           <View style={styles.text}>
             <AppText variant="heading" role="heading">
@@ -51,7 +55,7 @@ export function AppDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '85%', borderRadius: CARD_RADIUS + 6 },
+  dialog: { maxHeight: '85%', borderWidth: 1, borderRadius: CARD_RADIUS + 6 },
   scrollView: { flexGrow: 0 },
   text: { paddingHorizontal: CARD_PADDING + 6, paddingBottom: 8, gap: 8 },
   options: { paddingHorizontal: 6 },

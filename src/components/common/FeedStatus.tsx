@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { isStale, type FeedProblem } from '@/domain/freshness';
+import type { FeedProblem } from '@/domain/freshness';
 import { useClockSelector } from '@/hooks/useClockSelector';
 import type { Feed } from '@/hooks/useFeed';
+import { useIsFeedStale } from '@/hooks/useIsFeedStale';
 import { useRefresh } from '@/hooks/useRefresh';
 import { formatPastInstant } from '@/utils/formatTime';
 
@@ -67,9 +68,8 @@ export function FeedStatusStrip({ feed, content = 'times' }: FeedStatusProps): R
 
 /** A `FeedStatusStrip` above a list, while its cached data is stale or its updates fail. */
 export function FeedStatusBanner({ feed, content }: FeedStatusProps): ReactElement | null {
-  const { data, problem } = feed;
-  const isDataStale = useClockSelector((nowMs) => !!data && isStale(Date.parse(data.fetchedAt), nowMs));
-  if (!problem && !isDataStale) return null;
+  const isDataStale = useIsFeedStale(feed);
+  if (!feed.problem && !isDataStale) return null;
   return (
     <Card>
       <FeedStatusStrip feed={feed} content={content} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { BrandMark } from '@/components/common/BrandMark';
 import { Card } from '@/components/common/Card';
 import { Icon, MODE_ICONS, type IconName } from '@/components/common/Icon';
 import type { ThreadMessage } from '@/domain/feedback';
@@ -53,7 +54,7 @@ export function MessageBubble({ message }: MessageBubbleProps): ReactElement {
       >
         {isReply && (
           <View style={styles.row}>
-            <Icon name="weather-windy" color={colors.accent} size={16} />
+            <BrandMark color={colors.accent} size={16} />
             <AppText variant="label" color={colors.accent} style={styles.shrinking}>
               {t('feedback.team')}
             </AppText>

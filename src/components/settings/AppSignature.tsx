@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Icon } from '@/components/common/Icon';
+import { BrandMark } from '@/components/common/BrandMark';
 import { useServices } from '@/providers/ServicesContext';
 import { useColors } from '@/theme/theme';
 
@@ -14,7 +14,7 @@ export function AppSignature(): ReactElement {
   const { appVersion } = useServices();
   return (
     <View accessible style={styles.signature}>
-      <Icon name="weather-windy" color={colors.accent} size={30} />
+      <BrandMark color={colors.accent} size={30} />
       <AppText variant="rowTitle">{`${t('common.appName')} ${appVersion}`}</AppText>
       <AppText variant="secondary" style={styles.disclaimer}>
         {t('settings.disclaimer')}

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
-import { Icon } from '@/components/common/Icon';
+import { BrandMark } from '@/components/common/BrandMark';
 import { PillButton } from '@/components/common/PillButton';
 import { useLocationRequest } from '@/hooks/useLocationRequest';
 import { updateSettings } from '@/stores/settingsStore';
@@ -30,7 +30,7 @@ export function WelcomeScreen(): ReactElement {
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 12 }]}>
         <View style={styles.introduction}>
           <View style={styles.brand}>
-            <Icon name="weather-windy" color={WHITE} size={40} />
+            <BrandMark color={WHITE} size={40} />
             <AppText variant="screenTitle" color={WHITE} maxFontSizeMultiplier={1.4}>
               {t('common.appName')}
             </AppText>

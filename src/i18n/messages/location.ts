@@ -19,10 +19,10 @@ export const en = {
   openSettings: 'Open phone settings',
   choose: 'Choose a stop',
   chooseShort: 'Choose',
-  approximateTitle: 'This may not be your stop',
-  approximateHint: 'Turn on precise location for walking times, or choose your stop.',
+  approximateTitle: 'This may not be the nearest',
+  approximateHint: 'Walking times need your precise location.',
   farTitle: 'Too far to walk',
-  farHint: 'Cierzo covers Zaragoza. You can still choose any stop.',
+  farHint: 'Cierzo covers Zaragoza. You can still look around.',
   prompt: {
     tram: { title: 'Where do you get on?', message: 'Pick a stop to see the next trams in both directions.' },
     bus: { title: 'Where do you get on?', message: 'Search by pole number or street to see the next buses.' },
@@ -57,10 +57,10 @@ export const es: typeof en = {
   openSettings: 'Abrir los ajustes del móvil',
   choose: 'Elegir una parada',
   chooseShort: 'Elegir',
-  approximateTitle: 'Puede que no sea tu parada',
-  approximateHint: 'Activa la ubicación precisa para saber si llegas andando, o elige tu parada.',
+  approximateTitle: 'Puede que haya algo más cerca',
+  approximateHint: 'Para calcular el tiempo andando hace falta tu ubicación precisa.',
   farTitle: 'Demasiado lejos para ir andando',
-  farHint: 'Cierzo funciona en Zaragoza. Aun así, puedes elegir cualquier parada.',
+  farHint: 'Cierzo funciona en Zaragoza. Aun así, puedes consultar toda la red.',
   prompt: {
     tram: {
       title: '¿Dónde te subes?',
