@@ -14,7 +14,7 @@ export interface BoardEntry extends RouteWithDestination {
   key: string;
   /** Undefined for a code that is not in the network, such as a special service. */
   line: BusLine | undefined;
-  /** Null when there is no response for the pole. */
+  /** Null when there is no response for the pole, or the response does not cover the line. */
   list: DepartureList | null;
 }
 
@@ -25,7 +25,7 @@ function isSameDirection(first: Omit<BusRoute, 'poleId'>, second: Omit<BusRoute,
 export function getBusDepartures(response: BusEstimates, route: Omit<BusRoute, 'poleId'>): DepartureList {
   const estimates = response.estimates.filter((estimate) => isSameDirection(estimate, route));
   return {
-    // A projected estimate is as old as the neighbouring pole's response.
+    // Each estimate carries its own time, and the oldest decides whether the list is stale.
     fetchedAtMs: Math.min(...[response, ...estimates].map(({ fetchedAt }) => Date.parse(fetchedAt))),
     isTruncated: true,
     departures: estimates.flatMap(({ etas, destination, source }) =>
@@ -37,6 +37,14 @@ export function getBusDepartures(response: BusEstimates, route: Omit<BusRoute, '
       })),
     ),
   };
+}
+
+/** A response projected from neighbouring poles says nothing about the lines that it omits. */
+function coversRoute({ estimates }: BusEstimates, route: Omit<BusRoute, 'poleId'>): boolean {
+  return (
+    estimates.every(({ source }) => source === 'live') ||
+    estimates.some((estimate) => isSameDirection(estimate, route))
+  );
 }
 
 /** Infinity without an estimate. */
@@ -85,7 +93,10 @@ export function getBusBoard(
         dir,
         destination,
         line: network.linesById.get(lineId),
-        list: response ? getBusDepartures(response, { lineId, dir }) : null,
+        list:
+          response && coversRoute(response, { lineId, dir })
+            ? getBusDepartures(response, { lineId, dir })
+            : null,
       }))
       // Two entries without an estimate differ by NaN, which falls through to the second term.
       .sort((a, b) => getFirstEtaMs(a) - getFirstEtaMs(b) || Number(isNightLine(a)) - Number(isNightLine(b)))

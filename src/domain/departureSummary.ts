@@ -1,3 +1,5 @@
+import { formatPastInstant } from '@/utils/formatTime';
+
 import { getCountdowns, type Countdown, type Departure } from './departures';
 import { isStale } from './freshness';
 import { getVerdict, type Verdict } from './verdict';
@@ -18,6 +20,8 @@ export interface DepartureSummary {
   countdowns: Countdown[];
   verdict: Verdict | null;
   isStale: boolean;
+  /** When the list was current, such as "08:27". Null unless it is stale. */
+  asOfTime: string | null;
 }
 
 /** A null `list`, from a feed that has never answered, is stale and empty. */
@@ -26,7 +30,7 @@ export function summarizeDepartures(
   walk: Walk | null,
   nowMs: number,
 ): DepartureSummary {
-  if (!list) return { countdowns: [], verdict: null, isStale: true };
+  if (!list) return { countdowns: [], verdict: null, isStale: true, asOfTime: null };
 
   const countdowns = getCountdowns(list.departures, nowMs);
   const isListStale = isStale(list.fetchedAtMs, nowMs);
@@ -34,5 +38,6 @@ export function summarizeDepartures(
     countdowns: countdowns.slice(0, SHOWN_DEPARTURE_COUNT),
     verdict: walk && !isListStale ? getVerdict(countdowns, walk, list.isTruncated) : null,
     isStale: isListStale,
+    asOfTime: isListStale ? formatPastInstant(list.fetchedAtMs, nowMs) : null,
   };
 }

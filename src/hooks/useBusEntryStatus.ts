@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { getBusTimetableKey, type BoardEntry } from '@/domain/busBoard';
 import type { Countdown } from '@/domain/departures';
 import { summarizeDepartures } from '@/domain/departureSummary';
-import { formatSpokenCountdown, formatSpokenVehicle } from '@/i18n/formatDepartures';
+import { formatAsOf, formatSpokenCountdown, formatSpokenVehicle } from '@/i18n/formatDepartures';
+import { labelSchedule } from '@/i18n/formatSchedule';
 import { useColors } from '@/theme/theme';
 
 import { useClockSelector } from './useClockSelector';
@@ -16,6 +17,7 @@ interface BusEntryStatus {
   next: Countdown | undefined;
   following: Countdown | undefined;
   isStale: boolean;
+  asOfText: string | null;
   /** Stands in for the figures when there is no `next`: the timetable, or "No estimate". */
   fallbackText: string;
   spokenLabel: string;
@@ -32,22 +34,24 @@ export function useBusEntryStatus(entry: BoardEntry, isLoading: boolean): BusEnt
   const { t } = useTranslation();
   const badge = useBusEntryBadge(entry);
   const schedule = useSchedule(getBusTimetableKey(entry));
-  const { countdowns, isStale } = useClockSelector((nowMs) => summarizeDepartures(entry.list, null, nowMs));
+  const summary = useClockSelector((nowMs) => summarizeDepartures(entry.list, null, nowMs));
+  const { countdowns, isStale } = summary;
+  const asOfText = formatAsOf(t, summary);
   const [next, following] = countdowns;
   const destination = next?.destination ?? entry.destination;
 
   const vehicle = formatSpokenVehicle(t, { mode: 'bus', lineCode: badge.lineCode, destination });
   const formatFallback = (scheduleText: string | undefined): string => {
-    if (!scheduleText) return t('bus.noEstimate');
+    if (!schedule || !scheduleText) return t('bus.noEstimate');
     // Among live figures, the timetable needs a label of its own.
-    const needsLabel = !isStale && schedule?.isRunning;
-    return needsLabel ? t('timetable.scheduled', { schedule: scheduleText.toLowerCase() }) : scheduleText;
+    return isStale ? scheduleText : labelSchedule(t, schedule, scheduleText);
   };
   const spokenFallback = isLoading ? t('common.loading') : formatFallback(schedule?.spokenText);
   const clauses = next
     ? [
         `${vehicle} ${formatSpokenCountdown(t, next)}`,
         following && t('departures.then', { times: formatSpokenCountdown(t, following) }),
+        asOfText,
       ]
     : [vehicle, spokenFallback];
 
@@ -57,6 +61,7 @@ export function useBusEntryStatus(entry: BoardEntry, isLoading: boolean): BusEnt
     next,
     following,
     isStale,
+    asOfText,
     fallbackText: formatFallback(schedule?.text),
     spokenLabel: clauses.filter(Boolean).join(', '),
   };

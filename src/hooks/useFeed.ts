@@ -1,8 +1,9 @@
 import { useQuery, type QueryKey } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 
 import type { FeedProblem } from '@/domain/freshness';
 import { useDeviceStore } from '@/stores/deviceStore';
+
+import { useIsScreenVisible } from './useIsScreenVisible';
 
 /** Server data with the state of its updates. `data` survives a failed update. */
 export interface Feed<Data> {
@@ -25,13 +26,12 @@ export function useFeed<Data extends { hasSourceError: boolean }>({
   intervalMs,
   maxStoredCount,
 }: FeedOptions<Data>): Feed<Data> {
-  const isFocused = useIsFocused();
-  const isForeground = useDeviceStore((device) => device.isForeground);
+  const isVisible = useIsScreenVisible();
   const isOnline = useDeviceStore((device) => device.isOnline);
   const { data, dataUpdatedAt, errorUpdatedAt, refetch } = useQuery({
     queryKey,
     queryFn,
-    enabled: isFocused && isForeground,
+    enabled: isVisible,
     refetchInterval: intervalMs,
     meta: { maxStoredCount },
   });

@@ -1,8 +1,10 @@
-import { useQueries, type UseQueryOptions } from '@tanstack/react-query';
+import { useQueries, useQueryClient, type QueryKey, type UseQueryOptions } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
+import { getDistanceMeters, type Position } from '@/domain/geo';
 import { estimateWalk, needsStreetRoute, roundToGrid, type Walk, type WalkSample } from '@/domain/walk';
 import { useServices } from '@/providers/ServicesContext';
+import { getRetryInterval } from '@/services/queryRetry';
 import type { WalkDestination } from '@/services/types';
 import { useDeviceStore } from '@/stores/deviceStore';
 import { useSettingsStore } from '@/stores/settingsStore';
@@ -11,6 +13,13 @@ import { DAY_MS } from '@/utils/duration';
 /** Streets rarely change, so the walks from home and work cost no request and work offline. */
 const ROUTE_LIFETIME_MS = 30 * DAY_MS;
 const MAX_STORED_ROUTE_COUNT = 100;
+/** About one grid cell. */
+const MAX_SAMPLE_DISTANCE_METERS = 100;
+
+/** The destination's coordinates are part of the key because a pole can be moved. */
+function getDestinationKey({ mode, id, lat, lon }: WalkDestination): QueryKey {
+  return ['walk', mode, id, lat, lon];
+}
 
 interface WalkEstimates {
   walks: (Walk | null)[];
@@ -24,6 +33,7 @@ interface WalkEstimates {
  */
 export function useWalkEstimates(destinations: readonly WalkDestination[]): WalkEstimates {
   const { route } = useServices();
+  const queryClient = useQueryClient();
   const isFocused = useIsFocused();
   const position = useDeviceStore((device) => device.position);
   const pace = useSettingsStore((settings) => settings.walkingPace);
@@ -33,20 +43,29 @@ export function useWalkEstimates(destinations: readonly WalkDestination[]): Walk
     if (!position || !isStreetRoutingEnabled) return [];
     const gridPoint = roundToGrid(position);
     return destinations.map((destination) => ({
-      // The destination's coordinates are part of the key because a pole can be moved.
-      queryKey: ['walk', gridPoint, destination.mode, destination.id, destination.lat, destination.lon],
+      queryKey: [...getDestinationKey(destination), gridPoint],
       queryFn: () => route.getWalkSamples(gridPoint, destination),
       enabled: isFocused && needsStreetRoute(position, destination),
+      refetchInterval: getRetryInterval,
       staleTime: ROUTE_LIFETIME_MS,
       meta: { maxStoredCount: MAX_STORED_ROUTE_COUNT },
     }));
   };
   const results = useQueries({ queries: createQueries() });
 
-  const walks = destinations.map(
-    (destination, index) =>
-      position && estimateWalk({ position, destination, samples: results[index]?.data ?? [], pace }),
-  );
+  // Until a cell's own route arrives, a neighbouring cell's is closer to the truth than the straight line.
+  const getNeighborSamples = (origin: Position, destination: WalkDestination): WalkSample[] =>
+    queryClient
+      .getQueriesData<WalkSample[]>({ queryKey: getDestinationKey(destination) })
+      .flatMap(([, samples]) => samples ?? [])
+      .filter((sample) => getDistanceMeters(origin, sample) <= MAX_SAMPLE_DISTANCE_METERS);
+
+  const walks = destinations.map((destination, index) => {
+    if (!position) return null;
+    const result = results[index];
+    const samples = result ? (result.data ?? getNeighborSamples(position, destination)) : [];
+    return estimateWalk({ position, destination, samples, pace });
+  });
   return { walks, isRouting: results.some(({ isLoading }) => isLoading) };
 }
 

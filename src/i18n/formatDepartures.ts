@@ -43,9 +43,14 @@ export function formatEmptySummary(t: TFunction, mode: DepartureSubject['mode'],
   return isStale ? t('departures.noRecentTimes') : t(`departures.noneExpected.${mode}`);
 }
 
+/** "Times as of 08:27" for stale figures. */
+export function formatAsOf(t: TFunction, { asOfTime }: DepartureSummary): string | null {
+  return asOfTime && t('common.timesAsOf', { time: asOfTime });
+}
+
 /** "now", "in 4 minutes" or "in about 16 minutes" */
 export function formatSpokenCountdown(t: TFunction, { minutes, isProjected }: Countdown): string {
-  if (minutes === 0) return t('departures.spoken.now');
+  if (minutes === 0) return t(isProjected ? 'departures.spoken.aboutNow' : 'departures.spoken.now');
   const key = isProjected ? 'departures.spoken.inAboutMinutes' : 'departures.spoken.inMinutes';
   return t(key, { minutes: formatSpokenMinutes(t, minutes) });
 }
@@ -72,6 +77,7 @@ export function formatSpokenSummary(
       verdict && formatVerdict(t, verdict, formatTime).toLowerCase(),
     ],
     [verdict && formatVerdictHint(t, verdict, true)],
+    [formatAsOf(t, summary)],
     [next.isDoubleUnit && t('departures.doubleUnit')],
     [
       t('departures.spoken.arrivesAt', { time: formatTime(next) }),

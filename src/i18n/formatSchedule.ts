@@ -44,6 +44,11 @@ export function formatSchedule(t: TFunction, schedule: Schedule, nowMs: number, 
   return t('timetable.resumesOn', { time, weekday: formatWeekday(t, getCityWeekday(firstDepartureMs)) });
 }
 
+/** "Timetable: every 8 min · until 23:10", so that a frequency is not taken for live data. */
+export function labelSchedule(t: TFunction, { isRunning }: Schedule, scheduleText: string): string {
+  return isRunning ? t('timetable.scheduled', { schedule: scheduleText.toLowerCase() }) : scheduleText;
+}
+
 export function formatLastDeparture(t: TFunction, mode: TimetableKey['mode'], schedule: Schedule): string {
   const key = schedule.referenceDate ? 'usualLastDeparture' : 'lastDeparture';
   return t(`timetable.${key}.${mode}`, { time: formatClockTime(schedule.lastDepartureMs) });

@@ -1,4 +1,4 @@
-import { createInstance, type i18n } from 'i18next';
+import { createInstance, type i18n, type PostProcessorModule } from 'i18next';
 
 import * as bike from './messages/bike';
 import * as bus from './messages/bus';
@@ -41,15 +41,23 @@ declare module 'i18next' {
   }
 }
 
+/** One o'clock is singular: "a la 01:15", but "a las 02:15". */
+const SPANISH_HOUR_ARTICLE: PostProcessorModule = {
+  type: 'postProcessor',
+  name: 'spanishHourArticle',
+  process: (text) => text.replace(/\blas (?=~?01:)/g, 'la '),
+};
+
 function createI18n(language: Language): i18n {
   const translation = Object.fromEntries(
     Object.entries(MESSAGE_MODULES).map(([name, messages]) => [name, messages[language]]),
   );
-  const instance = createInstance();
+  const instance = createInstance().use(SPANISH_HOUR_ARTICLE);
   void instance.init({
     lng: language,
     resources: { [language]: { translation } },
     initAsync: false,
+    postProcess: language === 'es' && SPANISH_HOUR_ARTICLE.name,
     // React renders text, not HTML.
     interpolation: { escapeValue: false },
   });

@@ -55,6 +55,11 @@ export const useSelectionStore = createPersistedStore<SelectionState>({
 
 /** Pass null to return to the pinned or nearest item. */
 export function setManualId(mode: TransportMode, id: string | null): void {
+  // A widget's link arrives just before the app is active. The earlier picks expire now, and this one does not.
+  if (useSelectionStore.getState().backgroundedAtMs !== null) {
+    resumeSelection();
+    suspendSelection();
+  }
   useSelectionStore.setState(({ manualIds }) => ({ manualIds: { ...manualIds, [mode]: id } }));
 }
 

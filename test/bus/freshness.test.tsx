@@ -82,3 +82,30 @@ describe('with the feed down and nothing cached', () => {
     expect(getMainCardLabel()).toMatch(/^Bus 35 to Parque Goya in 4 minutes/);
   });
 });
+
+test('a line that a projection omits gets its timetable, not "No buses expected"', async () => {
+  await seedStore('savedLines', { lines: buildSavedLines('21') });
+  await renderBus({ estimates: [buildBusEstimate('35', ['08:35'], { source: 'projected' })] });
+  expect(getMainCardLabel()).toMatch(/^Bus 21 to Barrio Jesús. Timetable/);
+  expect(screen.getByText('Live data unavailable')).toBeOnTheScreen();
+});
+
+test('a failed timetable request is repeated', async () => {
+  const server = createBusServer(null);
+  const getTimetable = server.handlers['GET /timetable'];
+  server.handlers['GET /timetable'] = () => server.createResponse({}, 503);
+  await renderBus({ server });
+  server.handlers['GET /timetable'] = getTimetable;
+  await advanceTime(31 * SECOND_MS);
+  expect(getMainCardLabel()).toMatch(/Timetable/);
+});
+
+test('a stale saved line at another pole says when its figures were current', async () => {
+  await seedStore('savedLines', { lines: buildSavedLines('Ci3') });
+  const { setOnline } = await renderBus({
+    estimates: [buildBusEstimate('Ci3', ['08:40'], { poleId: '50' })],
+  });
+  await setOnline(false);
+  await advanceTime(3 * MINUTE_MS);
+  expect(getButtonLabels(/^Bus Ci3/)).toEqual([expect.stringContaining('in 7 minutes, Times as of 08:30')]);
+});

@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { MINUTE_MS } from '@/utils/duration';
+
 import { buildPosition } from '../builders/geo';
 import { GRAN_VIA, PLAZA_ESPANA } from '../builders/tram';
 import { getHeading } from '../queries';
-import { openLink, pressButton, renderApp } from '../renderApp';
+import { advanceTime, openLink, pressButton, renderApp, setAppState } from '../renderApp';
 
 const position = buildPosition(PLAZA_ESPANA, { east: 200 });
 
@@ -35,4 +37,13 @@ test('a link to an unknown screen offers a way to the arrivals', async () => {
   await renderApp({ position, link: 'app://metro/1' });
   await pressButton('Go to arrivals');
   expect(getHeading(/^Plaza España/)).toBeOnTheScreen();
+});
+
+test('a link that wakes the app after a long time in the background opens its stop', async () => {
+  await renderApp({ position, link: 'app://tram' });
+  await setAppState('background');
+  await advanceTime(11 * MINUTE_MS);
+  await openLink(`app://tram/${GRAN_VIA.id}`);
+  await setAppState('active');
+  expect(getHeading(/^Gran Vía/)).toBeOnTheScreen();
 });

@@ -24,7 +24,7 @@ export const BUS_LINES: SampleBusLine[] = [
   { code: '38', color: 'C8102E', headsigns: ['Bajo Aragón', 'Valdefierro'], legs: ['valencia', 'coso', 'miguelServet'] },
   { code: '39', color: '7A4A21', headsigns: ['Vadorrey', 'Pinares de Venecia'], legs: ['torrero', 'donJaime', 'cataluna'] },
   { code: 'Ci1', color: 'ED6B17', headsigns: ['Camino de las Torres', 'Estación Delicias'], legs: ['ribera', 'goya'] },
-  { code: 'Ci3', color: '91007E', headsigns: ['Circular 3'], legs: ['valencia', 'coso', 'sanJose', 'goya'] },
+  { code: 'Ci3', color: '91007E', headsigns: ['Plaza Europa'], legs: ['valencia', 'coso', 'sanJose', 'goya'] },
   { code: 'N1', color: '90CA46', headsigns: ['San Miguel - La Jota - Santa Isabel'], legs: ['sanMiguel', 'donJaime', 'cataluna', 'santaIsabel', '-cataluna', '-donJaime'] },
   { code: 'N2', color: '14213D', headsigns: ['Plaza San Miguel', 'Delicias'], legs: ['madrid', 'condeAranda', 'coso'] },
 ];

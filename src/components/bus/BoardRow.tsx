@@ -26,7 +26,12 @@ export function BoardRow({ entry, isLoading, poleDescription, onPress }: BoardRo
 
   const followingText =
     following && t('bus.thenMinutes', { minutes: `${following.isProjected ? '~' : ''}${following.minutes}` });
-  const subtitleLines = [poleDescription?.text ?? followingText, !next && !isLoading && status.fallbackText];
+  const subtitleLines = [
+    poleDescription?.text ?? followingText,
+    !next && !isLoading && status.fallbackText,
+    // The screen's own banner dates only the figures of its pole.
+    next && poleDescription && status.asOfText,
+  ];
 
   return (
     <ListRow

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { RouteRail } from '@/components/common/RouteRail';
+import { RouteSegment } from '@/components/common/RouteSegment';
 import { findNearest } from '@/domain/geo';
 import { isPrecisePosition, isWithinWalkingRange } from '@/domain/walk';
 import { useDeviceStore } from '@/stores/deviceStore';
@@ -55,7 +55,7 @@ export function LinePoleList({ poles, lineColor, onSelect }: LinePoleListProps):
               (pressed || isNearest) && { backgroundColor: colors.highlight },
             ]}
           >
-            <RouteRail
+            <RouteSegment
               color={railColor}
               isFirst={index === 0}
               isLast={index === poles.length - 1}

@@ -22,7 +22,7 @@ export function MissingItemScreen({ kind, id, hasNetwork }: MissingItemScreenPro
       screenTitle: t('common.poleNumber', { number: id }),
       title: t('location.unknown.bus'),
       message: t('location.unknownHint'),
-      actionLabel: t('location.choose'),
+      actionLabel: t('location.choose.bus'),
       path: '/bus/search',
     },
     line: {

@@ -11,7 +11,7 @@ export function NoDeparturesState(): ReactElement {
   const router = useRouter();
   return (
     <EmptyState icon="bus-stop" title={t('bus.noDepartures.title')} message={t('bus.noDepartures.message')}>
-      <PillButton label={t('location.choose')} onPress={() => router.navigate('/bus/search')} />
+      <PillButton label={t('location.choose.bus')} onPress={() => router.navigate('/bus/search')} />
     </EmptyState>
   );
 }

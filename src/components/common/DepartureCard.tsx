@@ -19,7 +19,7 @@ import { VerdictStrip } from './VerdictStrip';
 interface DepartureCardProps {
   subject: DepartureSubject;
   lineColor: string;
-  /** Null when the feed has failed and nothing is cached. */
+  /** Null when there is no live or cached data for the line. */
   list: DepartureList | null;
   timetableKey: TimetableKey;
   walk: Walk | null;
@@ -35,7 +35,11 @@ export function DepartureCard(props: DepartureCardProps): ReactElement {
   const schedule = useSchedule(timetableKey);
   const summary = useClockSelector((nowMs) => summarizeDepartures(list, walk, nowMs));
   const { verdict, isStale } = summary;
-  const feedStatus = isStale || feed.problem ? <FeedStatusStrip feed={feed} /> : null;
+  // The feed can answer for other lines and still have nothing for this one.
+  const lineFeed: DatedFeed = list
+    ? feed
+    : { ...feed, data: undefined, problem: feed.problem ?? 'sourceError' };
+  const feedStatus = isStale || feed.problem ? <FeedStatusStrip feed={lineFeed} /> : null;
 
   return (
     <>

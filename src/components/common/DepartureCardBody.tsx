@@ -11,7 +11,7 @@ import {
   formatSpokenVehicle,
   type DepartureSubject,
 } from '@/i18n/formatDepartures';
-import { formatLastDeparture } from '@/i18n/formatSchedule';
+import { formatLastDeparture, labelSchedule } from '@/i18n/formatSchedule';
 import { CARD_PADDING } from '@/theme/layout';
 import { useColors } from '@/theme/theme';
 
@@ -85,10 +85,8 @@ export function DepartureCardBody({
     );
   }
 
-  const describeSchedule = (text: string): string =>
-    schedule?.isRunning ? t('timetable.scheduled', { schedule: text.toLowerCase() }) : text;
   return renderBody(
-    [formatSpokenSummary(t, subject, summary), schedule && describeSchedule(schedule.spokenText)],
+    [formatSpokenSummary(t, subject, summary), schedule && labelSchedule(t, schedule, schedule.spokenText)],
     <View style={styles.empty}>
       <Icon
         name={isStale || schedule?.isRunning ? 'clock-alert-outline' : 'weather-night'}
@@ -97,7 +95,9 @@ export function DepartureCardBody({
       />
       <View style={styles.text}>
         <AppText variant="heading">{formatEmptySummary(t, subject.mode, isStale)}</AppText>
-        {schedule && <AppText color={colors.secondaryText}>{describeSchedule(schedule.text)}</AppText>}
+        {schedule && (
+          <AppText color={colors.secondaryText}>{labelSchedule(t, schedule, schedule.text)}</AppText>
+        )}
       </View>
     </View>,
   );

@@ -29,6 +29,7 @@ export function ListRow(props: ListRowProps): ReactElement {
     <View style={styles.container}>
       <Pressable
         role={onPress && 'button'}
+        focusable={!!onPress}
         aria-label={spokenLabel ?? [title, subtitle].filter(Boolean).join(', ')}
         onPress={onPress}
         style={({ pressed }) => [

@@ -30,7 +30,11 @@ export function LocationBanner({ reason, destination, onChoose }: LocationBanner
       title={isFar ? t('location.farTitle') : t('location.approximateTitle')}
       subtitle={isFar ? t('location.farHint') : t('location.approximateHint')}
       action={
-        <PillButton label={t('location.chooseShort')} aria-label={t('location.choose')} onPress={onChoose} />
+        <PillButton
+          label={t('location.chooseShort')}
+          aria-label={t('location.choose.bus')}
+          onPress={onChoose}
+        />
       }
     />
   );

@@ -34,7 +34,7 @@ export function MinutesFigure({ countdown, size, isStale }: MinutesFigureProps):
   const figure =
     minutes === 0 ? (
       <AppText variant={variants.now} color={staleColor ?? colors.accent}>
-        {t('departures.now')}
+        {`${isProjected ? '~' : ''}${t('departures.now')}`}
       </AppText>
     ) : (
       <View style={styles.row}>

@@ -36,7 +36,7 @@ export function SelectionPrompt({ mode, status, items, onChoose }: SelectionProm
         title={isUnknown ? t(`location.unknown.${mode}`) : t(`location.prompt.${mode}.title`)}
         message={isUnknown ? t('location.unknownHint') : t(`location.prompt.${mode}.message`)}
       >
-        <PillButton variant="filled" label={t('location.choose')} onPress={onChoose} />
+        <PillButton variant="filled" label={t(`location.choose.${mode}`)} onPress={onChoose} />
         {isUnknown && hasPosition && (
           <PillButton
             variant="text"

@@ -30,6 +30,7 @@ export function StatusStrip(props: StatusStripProps): ReactElement {
     <View style={[styles.strip, { backgroundColor: fill }]}>
       <Pressable
         role={onPress && 'button'}
+        focusable={!!onPress}
         aria-label={spokenLabel ?? [title, subtitle].filter(Boolean).join('. ')}
         onPress={onPress}
         style={({ pressed }) => [styles.message, pressed && onPress && styles.pressed]}

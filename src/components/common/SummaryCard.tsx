@@ -25,7 +25,7 @@ export function SummaryCard({ children, footer, notchColor }: SummaryCardProps):
       {footer ? (
         <View>
           {footer}
-          <View style={styles.perforation}>
+          <View style={styles.divider}>
             <Svg width="100%" height={2}>
               <Line
                 x1={0}
@@ -47,7 +47,7 @@ export function SummaryCard({ children, footer, notchColor }: SummaryCardProps):
 }
 
 const styles = StyleSheet.create({
-  perforation: { position: 'absolute', top: -1, left: 0, right: 0 },
+  divider: { position: 'absolute', top: -1, left: 0, right: 0 },
   notch: {
     position: 'absolute',
     top: -NOTCH_SIZE / 2,

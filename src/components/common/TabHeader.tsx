@@ -36,6 +36,7 @@ export function TabHeader({ chip, title, subtitle, actionCount }: TabHeaderProps
         {chip && (
           <Pressable
             role={chip.dismissal && 'button'}
+            focusable={!!chip.dismissal}
             aria-label={[chip.label, chip.dismissal?.hint].filter(Boolean).join('. ')}
             onPress={chip.dismissal?.onPress}
             style={({ pressed }) => [styles.chipTarget, pressed && chip.dismissal && styles.pressed]}

@@ -26,7 +26,7 @@ export function PinRow({ pin }: PinRowProps): ReactElement {
   const isUnavailable = stops !== undefined && !stop;
   const name = stop?.name ?? t('settings.pins.unnamed', { id: pin.stopId });
   const label = t(`location.pinLabels.${pin.label}`);
-  const subtitle = isUnavailable ? `${label} · ${t('settings.pins.unavailable')}` : label;
+  const subtitle = isUnavailable ? `${label} · ${t('common.unavailable')}` : label;
 
   const selectLabel = (newLabel: PinLabel): void => {
     relabelPin(pin.id, newLabel);

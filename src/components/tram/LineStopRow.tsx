@@ -4,11 +4,11 @@ import { Pressable, StyleSheet, View, type LayoutChangeEvent } from 'react-nativ
 
 import { AppText } from '@/components/common/AppText';
 import { MinutesFigure } from '@/components/common/MinutesFigure';
-import { RouteRail } from '@/components/common/RouteRail';
+import { RouteSegment } from '@/components/common/RouteSegment';
 import { summarizeDepartures } from '@/domain/departureSummary';
 import { getTramDepartures, TRAM_DIRECTIONS, TRAM_LINE_CODE } from '@/domain/tramLine';
 import { useClockSelector } from '@/hooks/useClockSelector';
-import { formatSpokenCountdown, formatSpokenVehicle } from '@/i18n/formatDepartures';
+import { formatAsOf, formatSpokenCountdown, formatSpokenVehicle } from '@/i18n/formatDepartures';
 import { CARD_PADDING } from '@/theme/layout';
 import { useColors } from '@/theme/theme';
 import type { TramArrivals, TramStop } from '@/types/models';
@@ -35,7 +35,12 @@ export function LineStopRow(props: LineStopRowProps): ReactElement {
     TRAM_DIRECTIONS.map((direction) => {
       const summary =
         arrivals && summarizeDepartures(getTramDepartures(arrivals, stop.id, direction), null, nowMs);
-      return { direction, next: summary?.countdowns[0], isStale: summary?.isStale ?? false };
+      return {
+        direction,
+        next: summary?.countdowns[0],
+        isStale: summary?.isStale ?? false,
+        asOfText: summary && formatAsOf(t, summary),
+      };
     }),
   );
 
@@ -53,12 +58,14 @@ export function LineStopRow(props: LineStopRowProps): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-label={[stop.name, otherPlatform?.name, note, ...spokenArrivals].filter(Boolean).join(', ')}
+      aria-label={[stop.name, otherPlatform?.name, note, ...spokenArrivals, columns[0]?.asOfText]
+        .filter(Boolean)
+        .join(', ')}
       onPress={onPress}
       onLayout={onLayout}
       style={({ pressed }) => [styles.row, (pressed || isNearest) && { backgroundColor: colors.highlight }]}
     >
-      <RouteRail color={colors.accent} isFirst={isFirst} isLast={isLast} isMarked={isNearest} />
+      <RouteSegment color={colors.accent} isFirst={isFirst} isLast={isLast} isMarked={isNearest} />
       <View style={styles.content}>
         <View style={styles.names}>
           <AppText variant="rowTitle">{stop.name}</AppText>

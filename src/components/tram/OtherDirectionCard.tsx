@@ -19,6 +19,7 @@ import {
   formatSpokenSummary,
   formatVerdict,
 } from '@/i18n/formatDepartures';
+import { labelSchedule } from '@/i18n/formatSchedule';
 import { formatWalkTime } from '@/i18n/formatWalk';
 import { CARD_PADDING } from '@/theme/layout';
 import { useColors } from '@/theme/theme';
@@ -53,7 +54,11 @@ export function OtherDirectionCard(props: OtherDirectionCardProps): ReactElement
     <Card>
       <Pressable
         role="button"
-        aria-label={[formatSpokenSummary(t, subject, summary), fallbackSchedule?.spokenText, platformText]
+        aria-label={[
+          formatSpokenSummary(t, subject, summary),
+          fallbackSchedule && labelSchedule(t, fallbackSchedule, fallbackSchedule.spokenText),
+          platformText,
+        ]
           .filter(Boolean)
           .join('. ')}
         accessibilityHint={t('departures.switchDirection')}
@@ -75,7 +80,9 @@ export function OtherDirectionCard(props: OtherDirectionCardProps): ReactElement
           >
             {detail}
           </AppText>
-          {fallbackSchedule && <AppText variant="secondary">{fallbackSchedule.text}</AppText>}
+          {fallbackSchedule && (
+            <AppText variant="secondary">{labelSchedule(t, fallbackSchedule, fallbackSchedule.text)}</AppText>
+          )}
           {next?.isDoubleUnit && <DoubleUnitBadge />}
         </View>
         {next && <MinutesFigure countdown={next} size="row" isStale={isStale} />}

@@ -65,7 +65,7 @@ export function TramArrivalCards(props: TramArrivalCardsProps): ReactElement {
         />
       )}
       {children}
-      <NoticeBanner notices={data?.notices ?? []} />
+      {data && <NoticeBanner arrivals={data} />}
       {other && (
         <OtherDirectionCard
           route={other.route}

@@ -69,7 +69,7 @@ export const es: typeof en = {
     offline: 'Comprueba tu conexión y vuelve a intentarlo.',
     sourceError: 'Ahora mismo no llegan datos. Prueba de nuevo en un momento.',
   },
-  timesAsOf: 'Tiempos de las {{time}}',
+  timesAsOf: 'Datos de las {{time}}',
   countsAsOf: 'Datos de las {{time}}',
   networkUnavailable: {
     offline: 'Cierzo necesita conectarse una vez para descargar las paradas. Después se quedan en tu móvil.',

@@ -20,6 +20,7 @@ export const en = {
   spoken: {
     vehicle: { tram: 'Tram to {{destination}}', bus: 'Bus {{line}} to {{destination}}' },
     now: 'now',
+    aboutNow: 'about now',
     inMinutes: 'in {{minutes}}',
     inAboutMinutes: 'in about {{minutes}}',
     arrivesAt: 'Arrives at {{time}}',
@@ -49,6 +50,7 @@ export const es: typeof en = {
   spoken: {
     vehicle: { tram: 'Tranvía a {{destination}}', bus: 'Autobús {{line}} a {{destination}}' },
     now: 'ahora',
+    aboutNow: 'a punto de llegar',
     inMinutes: 'en {{minutes}}',
     inAboutMinutes: 'en aproximadamente {{minutes}}',
     arrivesAt: 'Llega a las {{time}}',

@@ -4,7 +4,9 @@ import type { ConnectivityService } from '../types';
 
 export const connectivityService: ConnectivityService = {
   watchConnectivity(onChange) {
-    const reportState = ({ isConnected }: NetworkState): void => onChange(isConnected !== false);
+    // Android reports a Wi-Fi network without internet as connected.
+    const reportState = ({ isConnected, isInternetReachable }: NetworkState): void =>
+      onChange(isConnected !== false && isInternetReachable !== false);
     const subscription = addNetworkStateListener(reportState);
     void getNetworkStateAsync().then(reportState);
     return () => subscription.remove();

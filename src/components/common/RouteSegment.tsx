@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/theme/theme';
 
-interface RouteRailProps {
+interface RouteSegmentProps {
   color: string;
   isFirst: boolean;
   isLast: boolean;
@@ -11,13 +11,13 @@ interface RouteRailProps {
 }
 
 /** One row's part of a vertical line diagram. It stretches to the height of its row. */
-export function RouteRail({ color, isFirst, isLast, isMarked }: RouteRailProps): ReactElement {
+export function RouteSegment({ color, isFirst, isLast, isMarked }: RouteSegmentProps): ReactElement {
   const colors = useColors();
   return (
     <View style={styles.container}>
       <View
         style={[
-          styles.rail,
+          styles.line,
           { top: isFirst ? '50%' : 0, bottom: isLast ? '50%' : 0, backgroundColor: color },
         ]}
       />
@@ -28,6 +28,6 @@ export function RouteRail({ color, isFirst, isLast, isMarked }: RouteRailProps):
 
 const styles = StyleSheet.create({
   container: { alignSelf: 'stretch', width: 20, alignItems: 'center', justifyContent: 'center' },
-  rail: { position: 'absolute', width: 6 },
+  line: { position: 'absolute', width: 6 },
   stop: { width: 19, height: 19, borderRadius: 10, borderWidth: 4 },
 });
