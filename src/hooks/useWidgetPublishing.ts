@@ -13,7 +13,8 @@ import { reportFailedWrite } from '@/stores/storageStatusStore';
 import { setWidgetNearestId, useWidgetStore } from '@/stores/widgetStore';
 import type { TransportMode } from '@/types/models';
 import { getCatalogCandidates } from '@/widgets/catalog';
-import { buildSnapshot, publishDocument } from '@/widgets/snapshot';
+import { publishDocument } from '@/widgets/publishDocument';
+import { buildSnapshot } from '@/widgets/snapshot';
 import { getCatalogKey, SNAPSHOT_KEY, SNAPSHOT_VERSION, type CatalogItem } from '@/widgets/snapshotTypes';
 
 import { useLocationStatus } from './useLocationStatus';

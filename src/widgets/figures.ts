@@ -9,7 +9,10 @@ import type { ItemFigures } from './snapshotTypes';
 type FeedResponse = TramArrivals | BusEstimates | BikeStations;
 
 function toFigures(itemId: string, response: FeedResponse): ItemFigures {
-  const figures = { itemId, fetchedAtMs: Date.parse(response.fetchedAt), departures: [], availability: null };
+  // A projected bus estimate is as old as the neighbouring pole's response.
+  const sources = [response, ...('estimates' in response ? response.estimates : [])];
+  const fetchedAtMs = Math.min(...sources.map(({ fetchedAt }) => Date.parse(fetchedAt)));
+  const figures = { itemId, fetchedAtMs, departures: [], availability: null };
 
   if ('stations' in response) {
     const station = response.stations.find(({ id }) => id === itemId);

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { formatSpokenVehicle } from '@/i18n/formatDepartures';
 import type { TransportMode } from '@/types/models';
 
-import type { WidgetLabels } from './snapshotTypes';
+import type { PluralLabel, WidgetLabels } from './snapshotTypes';
 
 /** Interpolating a placeholder with itself leaves it for the iOS extension to fill in. */
 const PLACEHOLDERS = {
@@ -32,12 +32,16 @@ export function formatSpokenRoute(
   return formatSpokenVehicle(t, { mode: mode === 'bus' ? 'bus' : 'tram', lineCode, destination });
 }
 
+function buildPluralLabel(format: (count: number) => string): PluralLabel {
+  return { one: format(1), other: format(2) };
+}
+
 export function buildLabels(t: TFunction, mode: TransportMode): WidgetLabels {
   const { time, line, destination, minutes } = PLACEHOLDERS;
-  const formatCountdown = (count: number): string =>
-    t('departures.spoken.inMinutes', {
-      minutes: t('common.spokenMinutes', { count, replace: PLACEHOLDERS }),
-    });
+  const formatCountdown = (key: 'inMinutes' | 'inAboutMinutes'): PluralLabel =>
+    buildPluralLabel((count) =>
+      t(`departures.spoken.${key}`, { minutes: t('common.spokenMinutes', { count, replace: PLACEHOLDERS }) }),
+    );
 
   return {
     title: t(`common.modes.${mode}`),
@@ -51,11 +55,12 @@ export function buildLabels(t: TFunction, mode: TransportMode): WidgetLabels {
     now: t('departures.now'),
     minuteUnit: t('departures.minuteUnit'),
     datedMinutes: t('widgets.datedMinutes', { minutes, time }),
-    bikeUnit: { one: t('widgets.bikes', { count: 1 }), other: t('widgets.bikes', { count: 2 }) },
-    dockUnit: { one: t('widgets.docks', { count: 1 }), other: t('widgets.docks', { count: 2 }) },
+    bikeUnit: buildPluralLabel((count) => t('widgets.bikes', { count })),
+    dockUnit: buildPluralLabel((count) => t('widgets.docks', { count })),
     spokenVehicle: formatSpokenRoute(t, mode, line, destination),
     spokenNow: t('departures.spoken.now'),
-    spokenMinutes: { one: formatCountdown(1), other: formatCountdown(2) },
+    spokenMinutes: formatCountdown('inMinutes'),
+    spokenProjectedMinutes: formatCountdown('inAboutMinutes'),
     spokenArrival: t('departures.spoken.arrivesAt', { time }),
   };
 }

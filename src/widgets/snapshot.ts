@@ -1,8 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { DWELL_TIME_MS } from '@/domain/departures';
+import { MAX_FRESH_AGE_MS } from '@/domain/freshness';
 import { getI18n, type Language } from '@/i18n/i18n';
-import type { WidgetService } from '@/services/widgetTypes';
 import { TRANSPORT_MODES } from '@/stores/settingsStore';
 import { getShortcuts, type Shortcut } from '@/stores/shortcutStore';
 import { getTarget, NEAREST_TARGET, type WidgetConfig } from '@/stores/widgetStore';
@@ -53,15 +53,8 @@ export function buildSnapshot(input: SnapshotInput): WidgetSnapshot {
     apiUrl: input.apiUrl.replace(/\/$/, ''),
     clockOffsetMs: input.clockOffsetMs,
     dwellTimeMs: DWELL_TIME_MS,
+    maxFreshAgeMs: MAX_FRESH_AGE_MS,
     maxAgeMs: MAX_FIGURES_AGE_MS,
     modes: TRANSPORT_MODES.map((mode) => buildModeSnapshot(mode, input)),
   };
-}
-
-/** Writes `document` and reloads the widgets, unless the stored one is identical. */
-export async function publishDocument(widgets: WidgetService, key: string, document: object): Promise<void> {
-  const json = JSON.stringify(document);
-  if ((await widgets.readDocument(key)) === json) return;
-  await widgets.writeDocument(key, json);
-  await widgets.reloadWidgets();
 }

@@ -20,6 +20,8 @@ export interface WidgetSnapshot {
   clockOffsetMs: number;
   /** A vehicle is dropped this long after its ETA. */
   dwellTimeMs: number;
+  /** On iOS, the minutes from older figures are marked as approximate. */
+  maxFreshAgeMs: number;
   /** Older figures are replaced by a refresh prompt. */
   maxAgeMs: number;
   modes: ModeSnapshot[];
@@ -87,6 +89,7 @@ export interface WidgetLabels {
   spokenVehicle: string;
   spokenNow: string;
   spokenMinutes: PluralLabel;
+  spokenProjectedMinutes: PluralLabel;
   spokenArrival: string;
 }
 

@@ -133,5 +133,6 @@ test('the labels keep their placeholders in the chosen language', async () => {
     asOf: 'datos: {{time}}',
     spokenVehicle: 'Autobús {{line}} a {{destination}}',
     spokenMinutes: { one: 'en {{count}} minuto', other: 'en {{count}} minutos' },
+    spokenProjectedMinutes: { other: 'en aproximadamente {{count}} minutos' },
   });
 });

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-import { APP_GROUP, CONTROL_LINK_KEY } from '@/widgets/appGroup';
 import { NEAREST_TARGET } from '@/stores/widgetStore';
+import { APP_GROUP, CONTROL_LINK_KEY } from '@/widgets/appGroup';
 import { getCatalogKey, SNAPSHOT_KEY, SNAPSHOT_VERSION } from '@/widgets/snapshotTypes';
 
 import openApi from '../../server/openapi.json';
