@@ -11,14 +11,12 @@ import {
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
 import { getI18n, type Language } from '../src/i18n/i18n';
+import type { TransportMode } from '../src/types/models';
 import { MINUTE_MS } from '../src/utils/duration';
-import { WIDGET_NAMES } from '../src/widgets/android/widgetNames';
-
-const MODES = ['tram', 'bus', 'bike'] as const;
-type Mode = (typeof MODES)[number];
+import { WIDGET_MODES, WIDGET_NAMES } from '../src/widgets/android/widgetNames';
 
 /** The library derives its resource names from the widget's name in the same way. */
-function getResourceName(mode: Mode): string {
+function getResourceName(mode: TransportMode): string {
   return WIDGET_NAMES[mode].toLowerCase();
 }
 
@@ -26,7 +24,7 @@ function getResourceName(mode: Mode): string {
 export function getWidgetStrings(language: Language): Record<string, string> {
   const { t } = getI18n(language);
   return Object.fromEntries(
-    MODES.flatMap((mode) => [
+    WIDGET_MODES.flatMap((mode) => [
       [`widget_${getResourceName(mode)}_label`, t(`common.modes.${mode}`)],
       [`widget_${getResourceName(mode)}_description`, t(`widgets.descriptions.${mode}`)],
     ]),
@@ -40,7 +38,7 @@ const LIBRARY_OPTIONS: WithAndroidWidgetsParams = {
     './node_modules/@expo-google-fonts/barlow-semi-condensed/700Bold/BarlowSemiCondensed_700Bold.ttf',
     './node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf',
   ],
-  widgets: MODES.map((mode) => ({
+  widgets: WIDGET_MODES.map((mode) => ({
     name: WIDGET_NAMES[mode],
     label: `@string/widget_${getResourceName(mode)}_label`,
     description: getI18n('en').t(`widgets.descriptions.${mode}`),
@@ -72,7 +70,7 @@ const withLockScreenCategory: ConfigPlugin = (config) =>
   withFinalizedMod(config, [
     'android',
     async (mod) => {
-      for (const mode of MODES) {
+      for (const mode of WIDGET_MODES) {
         const fileName = `widgetprovider_${getResourceName(mode)}.xml`;
         const filePath = path.join(mod.modRequest.platformProjectRoot, 'app/src/main/res/xml', fileName);
         const xml = await readFile(filePath, 'utf8');

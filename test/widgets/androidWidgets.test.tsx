@@ -1,11 +1,11 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { WidgetConfigurationRoot } from '@/components/widgets/WidgetConfigurationRoot';
-import { useWidgetStore } from '@/stores/widgetStore';
+import { setWidgetTarget, useWidgetStore } from '@/stores/widgetStore';
 import { handleWidgetTask } from '@/widgets/android/handleWidgetTask';
 
-import { toInstantMs } from '../builders/time';
+import { toInstantMs, toIsoInstant } from '../builders/time';
 import { buildTramArrival, MAGO_DE_OZ } from '../builders/tram';
 import { createFakeLocation } from '../fakes/fakeDevice';
 import { flushPendingWork, pressButton, seedStore, setAppState } from '../renderApp';
@@ -99,6 +99,17 @@ describe('departures', () => {
     expect((await drawAndroidWidget(server, 'bus')).texts).toContain('21 · Parque Goya');
   });
 
+  test('a bus projected from an older response is dated by that response', async () => {
+    const { server } = await renderWidgetApp();
+    const getEstimates = server.handlers['GET /bus/estimates'];
+    server.handlers['GET /bus/estimates'] = (request) => {
+      const response = getEstimates(request);
+      Object.assign(response.estimates[0], { source: 'projected', fetchedAt: toIsoInstant('08:27') });
+      return response;
+    };
+    expect((await drawAndroidWidget(server, 'bus')).texts).toContain('as of 08:27');
+  });
+
   test('a saved line comes before a sooner bus', async () => {
     await seedStore('savedLines', { lines: [{ lineId: '35', lastDir: 0, order: 1 }] });
     const { server } = await renderWidgetApp();
@@ -160,6 +171,17 @@ describe('set-up', () => {
     const { server } = await renderWidgetApp();
     expect((await drawAndroidWidget(server, 'bike', { widgetId: 7 })).texts).toContain('Los Sitios');
     expect((await drawAndroidWidget(server, 'bike', { widgetId: 8 })).texts).toContain('Plaza San Miguel');
+  });
+
+  test('a target chosen during a request replaces the requested item', async () => {
+    const { server } = await renderWidgetApp();
+    const getStations = server.handlers['GET /bike/stations'];
+    server.handlers['GET /bike/stations'] = (request) => {
+      setWidgetTarget({ mode: 'bike', widgetId: '7' }, { target: LOS_SITIOS.id, name: LOS_SITIOS.name });
+      return getStations(request);
+    };
+    const { texts } = await act(() => drawAndroidWidget(server, 'bike'));
+    expect(texts).toContain('Los Sitios');
   });
 
   test('removing a widget removes its target', async () => {

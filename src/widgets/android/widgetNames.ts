@@ -10,9 +10,10 @@ export const WIDGET_NAMES: Record<TransportMode, string> = {
   bike: 'BikeWidget',
 };
 
+export const WIDGET_MODES = Object.keys(WIDGET_NAMES) as TransportMode[];
+
 export function toWidgetKey({ widgetName, widgetId }: WidgetInfo): PlacedWidget {
-  const modes = Object.keys(WIDGET_NAMES) as TransportMode[];
-  const mode = modes.find((candidate) => WIDGET_NAMES[candidate] === widgetName);
+  const mode = WIDGET_MODES.find((candidate) => WIDGET_NAMES[candidate] === widgetName);
   if (!mode) throw new Error(`widgetName "${widgetName}" is not a value of WIDGET_NAMES`);
   return { mode, widgetId: String(widgetId) };
 }

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { BIKE_RESOURCES } from '@/domain/bikeStations';
 import { formatDepartureTime } from '@/i18n/formatDepartures';
 import type { TransportMode } from '@/types/models';
 import { formatClockTime } from '@/utils/formatTime';
@@ -47,7 +48,7 @@ function formatRouteColumn(
 }
 
 function formatStationColumns(t: TFunction, availability: StationAvailability): FigureColumn[] {
-  return (['bikes', 'docks'] as const).map((resource) => {
+  return BIKE_RESOURCES.map((resource) => {
     const count = availability[resource];
     const unit = t(`widgets.${resource}`, { count });
     return { figure: String(count), unit, spokenText: `${count} ${unit}` };
