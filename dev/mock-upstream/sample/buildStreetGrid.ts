@@ -23,7 +23,7 @@ const { root: schema } = parse(`
 `);
 
 /** Coordinates are in the format's default unit of 1e-7 degrees. Blocks measure about 90 by 85 m. */
-const GRID = {
+const SAMPLE_GRID = {
   south: 416_100_000,
   west: -9_450_000,
   latStep: 8000,
@@ -52,18 +52,18 @@ function createRange(length: number): number[] {
   return Array.from({ length }, (_, index) => index);
 }
 
-/** Builds an .osm.pbf file with a connected grid of residential streets that covers the sample network. */
-export function buildStreetGrid(): Buffer {
-  const rows = createRange(GRID.rowCount);
-  const columns = createRange(GRID.columnCount);
-  const getNodeId = (row: number, column: number): number => row * GRID.columnCount + column + 1;
+/** Builds an .osm.pbf file with a connected grid of residential streets. The default covers the sample. */
+export function buildStreetGrid(grid = SAMPLE_GRID): Buffer {
+  const rows = createRange(grid.rowCount);
+  const columns = createRange(grid.columnCount);
+  const getNodeId = (row: number, column: number): number => row * grid.columnCount + column + 1;
 
   const eastWestStreets = rows.map((row) => columns.map((column) => getNodeId(row, column)));
   const northSouthStreets = columns.map((column) => rows.map((row) => getNodeId(row, column)));
   const dense = {
     id: encodeDeltas(eastWestStreets.flat()),
-    lat: encodeDeltas(rows.flatMap((row) => columns.map(() => GRID.south + row * GRID.latStep))),
-    lon: encodeDeltas(rows.flatMap(() => columns.map((column) => GRID.west + column * GRID.lonStep))),
+    lat: encodeDeltas(rows.flatMap((row) => columns.map(() => grid.south + row * grid.latStep))),
+    lon: encodeDeltas(rows.flatMap(() => columns.map((column) => grid.west + column * grid.lonStep))),
   };
   const ways = [...eastWestStreets, ...northSouthStreets].map((nodeIds, index) => ({
     id: index + 1,
