@@ -31,6 +31,23 @@ test('writes during a slow read do not discard stored values', async () => {
   expect(usePinStore.getState().pins).toEqual([pin]);
 });
 
+test('a hydration that overlaps another ends with the stored values', async () => {
+  await hydrateStores();
+  usePinStore.setState({ pins: [] });
+  await storeValue('pins', { pins: [pin] });
+
+  const hydration = hydrateStores();
+  await Promise.resolve();
+  // Any further read stays pending.
+  const readValue = AsyncStorage.getItem.getMockImplementation();
+  AsyncStorage.getItem.mockImplementation(() => new Promise(() => {}));
+  void hydrateStores();
+  AsyncStorage.getItem.mockImplementation(readValue);
+  await hydration;
+
+  expect(usePinStore.getState().pins).toEqual([pin]);
+});
+
 test('a value that could not be read is not overwritten', async () => {
   await storeValue('pins', { pins: [pin] });
   AsyncStorage.getItem.mockRejectedValueOnce(new Error('Storage is unavailable'));

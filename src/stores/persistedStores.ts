@@ -24,9 +24,19 @@ const PERSISTED_STORES = [
   useWidgetStore,
 ];
 
-/** Reads every store from the phone's storage. A store that cannot be read keeps its defaults. */
+let pendingHydration: Promise<unknown> | null = null;
+
+/**
+ * Reads every store from the phone's storage. A store that cannot be read keeps its defaults.
+ *
+ * Android's widget tasks overlap with each other and with the app's launch. They share one read,
+ * because a second `rehydrate` makes zustand resolve the first without applying the stored values.
+ */
 export async function hydrateStores(): Promise<void> {
-  await Promise.all(PERSISTED_STORES.map((store) => store.persist.rehydrate()));
+  pendingHydration ??= Promise.all(PERSISTED_STORES.map((store) => store.persist.rehydrate())).finally(() => {
+    pendingHydration = null;
+  });
+  await pendingHydration;
 }
 
 function resetStore<State>(store: PersistedStore<State>, keptFields?: Partial<State>): void {
