@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useServices } from '@/providers/ServicesContext';
-import { getResponseData } from '@/services/apiClient';
+import { createBikeStationsQuery } from '@/services/feedQueries';
 import { useDeviceStore } from '@/stores/deviceStore';
 import { useDirectionStore } from '@/stores/directionStore';
 import { useSavedLineStore } from '@/stores/savedLineStore';
@@ -32,17 +32,18 @@ export function useWidgetCatalog(mode: TransportMode): Feed<CatalogItem[]> {
     return history ? buildTramCatalog(network, history) : buildBusCatalog(network, savedLineIds);
   }, [mode, network, history, savedLineIds]);
 
+  const { queryKey, queryFn, maxStoredCount } = createBikeStationsQuery(api);
   const {
     data: stationItems,
     errorUpdatedAt,
     refetch,
   } = useQuery({
-    queryKey: ['bikeStations'],
-    queryFn: async () => getResponseData(await api.GET('/bike/stations')),
+    queryKey,
+    queryFn,
     select: buildBikeCatalog,
     enabled: mode === 'bike',
     staleTime: STATION_LIST_LIFETIME_MS,
-    meta: { maxStoredCount: 1 },
+    meta: { maxStoredCount },
   });
 
   if (mode !== 'bike') return { ...networkFeed, data: networkItems };

@@ -1,7 +1,13 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { getAvailableCount, isActiveStation } from '@/domain/bikeStations';
-import { getResponseData, type ApiClient } from '@/services/apiClient';
+import type { ApiClient } from '@/services/apiClient';
+import {
+  createBikeStationsQuery,
+  createBusEstimatesQuery,
+  createTramArrivalsQuery,
+  type FeedQuery,
+} from '@/services/feedQueries';
 import type { BikeStations, BusEstimates, TramArrivals, TransportMode } from '@/types/models';
 
 import type { ItemFigures } from './snapshotTypes';
@@ -40,14 +46,22 @@ function toFigures(itemId: string, response: FeedResponse): ItemFigures {
   return { ...figures, departures };
 }
 
+function createFeedQuery(api: ApiClient, mode: TransportMode, itemId: string): FeedQuery<FeedResponse> {
+  const factories = {
+    tram: createTramArrivalsQuery,
+    bus: createBusEstimatesQuery,
+    bike: createBikeStationsQuery,
+  };
+  return factories[mode](api, itemId);
+}
+
 /** The figures that the app's screens last received. Makes no request. */
 export function readCachedFigures(
-  queryClient: QueryClient,
+  { api, queryClient }: { api: ApiClient; queryClient: QueryClient },
   mode: TransportMode,
   itemId: string,
 ): ItemFigures | undefined {
-  const queryKeys = { tram: ['tramArrivals', itemId], bus: ['busEstimates', itemId], bike: ['bikeStations'] };
-  const response = queryClient.getQueryData<FeedResponse>(queryKeys[mode]);
+  const response = queryClient.getQueryData<FeedResponse>(createFeedQuery(api, mode, itemId).queryKey);
   return response && toFigures(itemId, response);
 }
 
@@ -56,10 +70,5 @@ export async function fetchFigures(
   mode: TransportMode,
   itemId: string,
 ): Promise<ItemFigures> {
-  const requests = {
-    tram: () => api.GET('/tram/arrivals', { params: { query: { stopId: itemId } } }),
-    bus: () => api.GET('/bus/estimates', { params: { query: { poleId: itemId } } }),
-    bike: () => api.GET('/bike/stations'),
-  };
-  return toFigures(itemId, getResponseData<FeedResponse>(await requests[mode]()));
+  return toFigures(itemId, await createFeedQuery(api, mode, itemId).queryFn());
 }

@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { DWELL_TIME_MS } from '@/domain/departures';
 import { MAX_FRESH_AGE_MS } from '@/domain/freshness';
 import { getI18n, type Language } from '@/i18n/i18n';
+import type { ApiClient } from '@/services/apiClient';
 import { TRANSPORT_MODES } from '@/stores/settingsStore';
 import { getShortcuts, type Shortcut } from '@/stores/shortcutStore';
 import { getTarget, NEAREST_TARGET, type WidgetConfig } from '@/stores/widgetStore';
@@ -14,6 +15,7 @@ import { SNAPSHOT_VERSION, type ModeSnapshot, type WidgetSnapshot } from './snap
 import { MAX_FIGURES_AGE_MS } from './widgetState';
 
 interface SnapshotInput {
+  api: ApiClient;
   apiUrl: string;
   language: Language;
   clockOffsetMs: number;
@@ -25,7 +27,7 @@ interface SnapshotInput {
 }
 
 function buildModeSnapshot(mode: TransportMode, input: SnapshotInput): ModeSnapshot {
-  const { configs, queryClient } = input;
+  const { configs } = input;
   const { favorites, recents } = getShortcuts(input, mode);
   const pinnedItems = configs
     .filter((config) => config.mode === mode && config.target !== NEAREST_TARGET)
@@ -43,7 +45,7 @@ function buildModeSnapshot(mode: TransportMode, input: SnapshotInput): ModeSnaps
     defaultTarget: getTarget(configs, { mode, widgetId: mode }).target,
     nearestId,
     shortcuts: [...namesById].map(([id, name]) => ({ id, name })),
-    figures: [...itemIds].flatMap((itemId) => readCachedFigures(queryClient, mode, itemId) ?? []),
+    figures: [...itemIds].flatMap((itemId) => readCachedFigures(input, mode, itemId) ?? []),
   };
 }
 
