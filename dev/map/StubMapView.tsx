@@ -15,6 +15,7 @@ import { MAP_COLORS, useMapScheme } from '@/theme/mapColors';
 
 import { createPolylinePath, DRAWING_ZOOM, toDrawingPoint } from './drawing';
 import { StubBackground } from './StubBackground';
+import { useVisibleMarkers } from './useVisibleMarkers';
 
 const MIN_ZOOM = 10;
 const MAX_ZOOM = 19;
@@ -22,7 +23,8 @@ const WHEEL_PIXELS_PER_ZOOM = 300;
 
 /** A drawn map for the browser preview. It pans by dragging, and zooms by pinching or with the wheel. */
 export function StubMapView(props: MapViewProps): ReactElement {
-  const { camera, size, markers, routes, MarkerSymbol, onCameraChange, onMarkerPress } = props;
+  const { camera, size, routes, MarkerSymbol, onCameraChange, onMarkerPress } = props;
+  const markers = useVisibleMarkers(props);
   const colors = MAP_COLORS[useMapScheme()];
   const [height, setHeight] = useState(size.height);
   const [gestureStart, setGestureStart] = useState(camera);
@@ -72,7 +74,8 @@ export function StubMapView(props: MapViewProps): ReactElement {
             </G>
           </G>
         </Svg>
-        {markers.map(({ id, lat, lon, label, ...appearance }) => {
+        {markers.map((marker) => {
+          const { id, lat, lon, label, ...appearance } = marker;
           const { x, y } = toDrawingPoint(lat, lon);
           return (
             <Pressable
@@ -81,7 +84,7 @@ export function StubMapView(props: MapViewProps): ReactElement {
               aria-label={label}
               // Focusing a marker beyond the edge would scroll the clipped view.
               tabIndex={-1}
-              onPress={() => onMarkerPress?.(id)}
+              onPress={() => onMarkerPress?.(marker)}
               style={[styles.marker, { left: origin.x + x * scale, top: origin.y + y * scale }]}
             >
               <MarkerSymbol {...appearance} />

@@ -30,6 +30,10 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 /** Keeps a single point, or a tight group, from filling the view with one building. */
 const MAX_FIT_ZOOM = 16.5;
 
+export function isSameCamera(a: Camera, b: Camera): boolean {
+  return a.lat === b.lat && a.lon === b.lon && a.zoom === b.zoom;
+}
+
 export function projectCoordinates({ lat, lon }: Coordinates, zoom: number): Point {
   const worldSize = TILE_SIZE * 2 ** zoom;
   return {

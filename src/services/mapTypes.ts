@@ -16,6 +16,22 @@ export interface MapMarker extends Coordinates, MarkerAppearance {
   id: string;
   /** The marker's text equivalent. */
   label: string;
+  /** Only on a cluster: the lowest zoom at which it splits. */
+  expansionZoom?: number;
+}
+
+export interface MapCluster extends Coordinates {
+  markerIds: string[];
+  expansionZoom: number;
+}
+
+/** A change of `radius` or `minMarkerZoom` takes effect with the next `markers`. */
+export interface MapClustering {
+  /** In points. */
+  radius: number;
+  /** Markers are clustered at every lower zoom, except the selected one. */
+  minMarkerZoom: number;
+  createMarker: (cluster: MapCluster) => MapMarker;
 }
 
 export interface MapRoute {
@@ -25,16 +41,20 @@ export interface MapRoute {
   shape: readonly (readonly [lat: number, lon: number])[];
 }
 
-/** A map that only draws. Clustering and viewport culling are done before `markers` is passed. */
 export interface MapViewProps {
   /** The map moves to any camera that it did not report itself. */
   camera: Camera;
   /** The view's width, and an upper bound of its height. */
   size: Size;
+  /** A new identity rebuilds the cluster index. */
   markers: readonly MapMarker[];
+  /** Never clustered. It is not in `markers` because it changes with every position fix. */
+  rider?: MapMarker | null;
+  /** With it, only the markers and clusters around the viewport mount. Without it, all markers do. */
+  clustering?: MapClustering;
   routes: readonly MapRoute[];
   MarkerSymbol: ComponentType<MarkerAppearance>;
   /** Without it, the map is a preview that does not pan or zoom. */
   onCameraChange?: (camera: Camera) => void;
-  onMarkerPress?: (markerId: string) => void;
+  onMarkerPress?: (marker: MapMarker) => void;
 }

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { CITY_CAMERA } from '@/domain/mapCamera';
 
@@ -45,6 +46,16 @@ test('pressing a pole opens its board', async () => {
   await renderBusMap();
   await pressButton('Pole 3, Don Jaime I');
   expect(getHeading(/Pole 3/)).toBeOnTheScreen();
+});
+
+test('a double tap on a pole opens one board', async () => {
+  await renderBusMap();
+  const { markers, onMarkerPress } = getMapProps();
+  const marker = markers.find(({ id }) => id === '3');
+  await act(() => onMarkerPress(marker));
+  await act(() => onMarkerPress(marker));
+  await act(() => router.back());
+  expect(screen.getByRole('radio', { name: 'All lines' })).toBeOnTheScreen();
 });
 
 test('a line chip leaves only the route and the poles of that line', async () => {

@@ -5,30 +5,23 @@ import { REDRAW_DURATION_MS } from '@/services/device/map/NativeMarker';
 import { MAP_COLORS } from '@/theme/mapColors';
 import { MINUTE_MS } from '@/utils/duration';
 
-import { renderBikeTab } from '../bike/renderBikeTab';
+import { renderBikeTab, SAN_MIGUEL, SITIOS, VALDESPARTERA } from '../bike/renderBikeTab';
 import { buildStation } from '../builders/bike';
-import { CITY_CENTER } from '../builders/geo';
+import { buildPosition, CITY_CENTER } from '../builders/geo';
 import { advanceTime, pressButton, seedStore } from '../renderApp';
+import {
+  animateToRegion,
+  getMarkerIds,
+  getMarkers,
+  getNativeMap,
+  getViewportBounds,
+  onMarkerMount,
+  onMarkerRender,
+  reportCamera,
+  reportRegion,
+} from './mockMaps';
 
-const mockAnimateToRegion = jest.fn();
-const mockRenderMarker = jest.fn();
-
-jest.mock('react-native-maps', () => {
-  const { useImperativeHandle } = jest.requireActual('react');
-  const { View } = jest.requireActual('react-native');
-  return {
-    __esModule: true,
-    default: function MockMapView({ ref, ...props }) {
-      useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
-      return <View testID="native-map" {...props} />;
-    },
-    Marker(props) {
-      mockRenderMarker(props);
-      return <View testID="native-marker" {...props} />;
-    },
-    Polyline: View,
-  };
-});
+jest.mock('react-native-maps', () => jest.requireActual('./mockMaps'));
 
 /** 23 rows of 12 stations, 400 m apart, with one at the city centre. */
 const STATIONS = Array.from({ length: 276 }, (_, index) =>
@@ -40,21 +33,19 @@ const STATIONS = Array.from({ length: 276 }, (_, index) =>
 );
 const CENTRAL_STATION = STATIONS[11 * 12 + 6];
 
-async function renderNativeMap() {
+async function renderNativeMap({ camera = { ...CITY_CENTER, zoom: 15.5 }, ...options } = {}) {
   const app = await renderBikeTab({
     path: '/bike/map',
     stations: STATIONS,
     services: { MapView: NativeMapView },
+    ...options,
   });
-  await fireEvent(screen.getByTestId('native-map'), 'mapReady');
+  await fireEvent(getNativeMap(), 'mapReady');
+  if (camera) await reportCamera(camera);
   await advanceTime(REDRAW_DURATION_MS);
-  mockAnimateToRegion.mockClear();
-  mockRenderMarker.mockClear();
+  animateToRegion.mockClear();
+  onMarkerRender.mockClear();
   return app;
-}
-
-function getMarkers() {
-  return screen.getAllByTestId('native-marker').map(({ props }) => props);
 }
 
 function getTrackedIds() {
@@ -63,21 +54,14 @@ function getTrackedIds() {
     .map(({ identifier }) => identifier);
 }
 
-async function panTo(region) {
-  await fireEvent(screen.getByTestId('native-map'), 'regionChangeComplete', {
-    latitude: CITY_CENTER.lat,
-    longitude: CITY_CENTER.lon,
-    latitudeDelta: 0.03,
-    longitudeDelta: 0.02,
-    ...region,
-  });
-}
-
-test('only the markers around the viewport mount', async () => {
+test('only the markers within half a viewport of the edges mount', async () => {
   await renderNativeMap();
-  const ids = getMarkers().map(({ identifier }) => identifier);
-  expect(ids).toContain(CENTRAL_STATION.id);
-  expect(ids.length).toBeLessThan(STATIONS.length / 2);
+  await reportCamera({ ...CITY_CENTER, zoom: 16 });
+  const { west, south, east, north } = getViewportBounds({ ...CITY_CENTER, zoom: 15 });
+  const expectedIds = STATIONS.filter(
+    ({ lat, lon }) => lat > south && lat < north && lon > west && lon < east,
+  ).map(({ id }) => id);
+  expect(getMarkerIds().sort()).toEqual([...expectedIds, 'rider'].sort());
 });
 
 test('a changed count redraws that marker only, and then it stops tracking', async () => {
@@ -91,28 +75,49 @@ test('a changed count redraws that marker only, and then it stops tracking', asy
 
   await advanceTime(REDRAW_DURATION_MS);
   expect(getTrackedIds()).toEqual([]);
-  const renderedIds = mockRenderMarker.mock.calls.map(([{ identifier }]) => identifier);
+  const renderedIds = onMarkerRender.mock.calls.flat();
   expect(new Set(renderedIds)).toEqual(new Set([CENTRAL_STATION.id]));
 });
 
 test('a pan mounts the markers of the new viewport and is not echoed to the map', async () => {
   await renderNativeMap();
-  await panTo({ latitude: STATIONS[6].lat });
-  expect(getMarkers().map(({ identifier }) => identifier)).toContain(STATIONS[6].id);
-  expect(mockAnimateToRegion).not.toHaveBeenCalled();
+  await reportCamera({ ...CITY_CENTER, lat: STATIONS[6].lat, zoom: 16 });
+  expect(getMarkerIds()).toContain(STATIONS[6].id);
+  expect(animateToRegion).not.toHaveBeenCalled();
 });
 
-test('an empty region does not move the camera', async () => {
+test('an empty region does not become the camera', async () => {
+  const app = await renderNativeMap({ camera: null });
+  await reportRegion({ latitude: 0, longitude: 0, latitudeDelta: 0, longitudeDelta: 0 });
+  const position = buildPosition(CITY_CENTER, { north: 50 });
+  await app.moveTo(position);
+  expect(animateToRegion.mock.lastCall[0]).toMatchObject({ latitude: position.lat });
+});
+
+test('selecting a station mounts no other marker', async () => {
   await renderNativeMap();
-  await panTo({ latitude: 0, longitude: 0, latitudeDelta: 0, longitudeDelta: 0 });
-  expect(getMarkers().map(({ identifier }) => identifier)).toContain(CENTRAL_STATION.id);
+  onMarkerMount.mockClear();
+  await pressButton(`${CENTRAL_STATION.name}, 3 bikes`);
+  expect(onMarkerMount.mock.calls).toEqual([[CENTRAL_STATION.id]]);
+});
+
+test('a preview shows its stations without clusters', async () => {
+  await renderNativeMap({ path: '/bike', stations: [SAN_MIGUEL, SITIOS, VALDESPARTERA] });
+  expect(getMarkerIds().sort()).toEqual([SAN_MIGUEL.id, SITIOS.id, VALDESPARTERA.id, 'rider'].sort());
+});
+
+test('a refresh of the counts does not move a preview', async () => {
+  const { server } = await renderNativeMap({ path: '/bike' });
+  server.bikeStations = STATIONS.map((station) => ({ ...station, bikes: 4 }));
+  await advanceTime(MINUTE_MS);
+  expect(animateToRegion).not.toHaveBeenCalled();
 });
 
 test('the recentre button animates the map to the rider', async () => {
   await renderNativeMap();
-  await panTo({ latitude: STATIONS[6].lat });
+  await reportCamera({ ...CITY_CENTER, lat: STATIONS[6].lat, zoom: 16 });
   await pressButton('Centre on my location');
-  expect(mockAnimateToRegion.mock.calls).toMatchObject([
+  expect(animateToRegion.mock.calls).toMatchObject([
     [{ latitude: CITY_CENTER.lat, longitude: CITY_CENTER.lon }, expect.any(Number)],
   ]);
 });
@@ -125,13 +130,13 @@ test('a marker is a labelled button that selects its station', async () => {
 
 test("the provider's own location service stays off", async () => {
   await renderNativeMap();
-  expect(screen.getByTestId('native-map')).toHaveProp('showsUserLocation', false);
+  expect(getNativeMap()).toHaveProp('showsUserLocation', false);
 });
 
 test('the dark theme applies to both providers', async () => {
   await seedStore('settings', { theme: 'dark' });
   await renderNativeMap();
-  const { userInterfaceStyle, customMapStyle } = screen.getByTestId('native-map').props;
+  const { userInterfaceStyle, customMapStyle } = getNativeMap().props;
   expect(userInterfaceStyle).toBe('dark');
   expect(customMapStyle[0].stylers).toEqual([{ color: MAP_COLORS.dark.land }]);
 });

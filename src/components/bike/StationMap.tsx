@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/common/SegmentedControl';
@@ -10,8 +10,6 @@ import type { BikeStation } from '@/types/models';
 
 /** Stations are about 250 m apart, so from this zoom their markers rarely overlap. */
 const STATION_ZOOM = 14;
-/** A preview cannot zoom in on a cluster, so it has none at any zoom that it uses. */
-const PREVIEW_STATION_ZOOM = 10;
 
 interface StationMapProps extends MapViewport {
   stations: BikeStation[];
@@ -27,27 +25,30 @@ export function StationMap(props: StationMapProps): ReactElement {
   const { t } = useTranslation();
   const activeStations = useMemo(() => stations.filter(isActiveStation), [stations]);
 
-  const describeStation = (station: BikeStation): MarkerDescription => {
-    if (!isActiveStation(station)) {
-      const label = `${station.name}, ${t('bike.outOfService')}`;
-      return { shape: 'count', color: MARKER_COLORS.muted, text: '–', label };
-    }
-    const count = getAvailableCount(station, resource);
-    const liveColor = count === 0 ? MARKER_COLORS.empty : MARKER_COLORS.available;
-    return {
-      shape: 'count',
-      color: isStale ? MARKER_COLORS.muted : liveColor,
-      text: String(count),
-      label: `${station.name}, ${formatAmount(t, resource, count)}`,
-    };
-  };
+  const describeStation = useCallback(
+    (station: BikeStation): MarkerDescription => {
+      if (!isActiveStation(station)) {
+        const label = `${station.name}, ${t('bike.outOfService')}`;
+        return { shape: 'count', color: MARKER_COLORS.muted, text: '–', label };
+      }
+      const count = getAvailableCount(station, resource);
+      const liveColor = count === 0 ? MARKER_COLORS.empty : MARKER_COLORS.available;
+      return {
+        shape: 'count',
+        color: isStale ? MARKER_COLORS.muted : liveColor,
+        text: String(count),
+        label: `${station.name}, ${formatAmount(t, resource, count)}`,
+      };
+    },
+    [t, resource, isStale],
+  );
 
   return (
     <ClusteredMap
       {...viewport}
       items={activeStations}
       selectedItem={selectedStation}
-      minItemZoom={viewport.onCameraChange ? STATION_ZOOM : PREVIEW_STATION_ZOOM}
+      minItemZoom={STATION_ZOOM}
       describeItem={describeStation}
       describeCluster={(members) => {
         const total = members.reduce((sum, station) => sum + getAvailableCount(station, resource), 0);

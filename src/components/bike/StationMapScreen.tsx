@@ -42,14 +42,17 @@ export function StationMapScreen(props: StationMapScreenProps): ReactElement {
         </View>
       }
       footer={
-        <>
-          {station && (
-            <Card>
-              <NumberedStationRow station={station} isStale={isStale} hasChevron />
-            </Card>
-          )}
-          <FeedStatusBanner feed={feed} content="counts" />
-        </>
+        // An empty footer would still take the touches of a strip of the map.
+        (station || isStale || feed.problem) && (
+          <>
+            {station && (
+              <Card>
+                <NumberedStationRow station={station} isStale={isStale} hasChevron />
+              </Card>
+            )}
+            <FeedStatusBanner feed={feed} content="counts" />
+          </>
+        )
       }
       onRecenter={setCamera}
     >

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -12,7 +12,7 @@ import type { MapRoute } from '@/services/mapTypes';
 import { MAP_COLORS, MARKER_COLORS, useMapScheme } from '@/theme/mapColors';
 import type { BusLine, BusPole } from '@/types/models';
 
-import { ClusteredMap } from './ClusteredMap';
+import { ClusteredMap, type MarkerDescription } from './ClusteredMap';
 import { createOutlinedRoutes } from './createOutlinedRoutes';
 import { LineFilter } from './LineFilter';
 import { MapScreen } from './MapScreen';
@@ -79,6 +79,14 @@ export function BusMapScreen({ lines, poles, lineId, poleId }: BusMapScreenProps
     if (newLine) setCamera(fitLine(newLine, poles, size));
   };
   const poleShape = line && camera.zoom < FULL_SIZE_POLE_ZOOM ? 'waypoint' : 'pole';
+  const describePole = useCallback(
+    ({ id, number, street }: BusPole): MarkerDescription => ({
+      shape: id === poleId ? 'pole' : poleShape,
+      color: line && id !== poleId ? line.color : MARKER_COLORS.pole,
+      label: t('map.pole', { number, street }),
+    }),
+    [t, poleId, poleShape, line],
+  );
 
   return (
     <MapScreen
@@ -107,16 +115,12 @@ export function BusMapScreen({ lines, poles, lineId, poleId }: BusMapScreenProps
         selectedItem={shownPoles.find((pole) => pole === linkedPole)}
         minItemZoom={line ? LINE_POLE_ZOOM : POLE_ZOOM}
         routes={routes}
-        describeItem={({ id, number, street }) => ({
-          shape: id === poleId ? 'pole' : poleShape,
-          color: line && id !== poleId ? line.color : MARKER_COLORS.pole,
-          label: t('map.pole', { number, street }),
-        })}
+        describeItem={describePole}
         describeCluster={({ length }) => ({
           text: String(length),
           label: t('map.poleCount', { count: length }),
         })}
-        onItemPress={({ id }) => router.push(`/bus/board/${id}`)}
+        onItemPress={({ id }) => router.navigate(`/bus/board/${id}`)}
       />
     </MapScreen>
   );

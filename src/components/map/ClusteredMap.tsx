@@ -1,24 +1,25 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createClusterIndex, getVisibleGroups, type MapGroup } from '@/domain/mapClusters';
 import type { Candidate } from '@/domain/selection';
 import { usePrecisePosition } from '@/hooks/usePrecisePosition';
 import { useServices } from '@/providers/ServicesContext';
-import type { MapMarker, MapRoute, MapViewProps, MarkerAppearance } from '@/services/mapTypes';
+import type { MapClustering, MapMarker, MapRoute, MapViewProps, MarkerAppearance } from '@/services/mapTypes';
 import { MARKER_COLORS } from '@/theme/mapColors';
 
 import { MarkerSymbol } from './MarkerSymbol';
 
 const NO_ROUTES: MapRoute[] = [];
+/** Wider than a cluster's symbol, so that neighbouring symbols rarely overlap. */
+const CLUSTER_RADIUS = 64;
 
 export type MarkerDescription = MarkerAppearance & Pick<MapMarker, 'label'>;
 export type MapViewport = Pick<MapViewProps, 'camera' | 'size' | 'onCameraChange'>;
 
+/** A new identity of `items`, `selectedItem` or `describeItem` rebuilds the map's cluster index. */
 interface ClusteredMapProps<Item> extends MapViewport {
-  /** Must keep its identity between renders, because the cluster index depends on it. */
   items: readonly Item[];
-  /** Drawn larger, and never inside a cluster. */
+  /** Drawn larger, and never inside a cluster. It need not be one of `items`. */
   selectedItem?: Item;
   /** Items are clustered at every lower zoom. */
   minItemZoom: number;
@@ -28,45 +29,51 @@ interface ClusteredMapProps<Item> extends MapViewport {
   onItemPress?: (item: Item) => void;
 }
 
-/** The items in the viewport, clustered by zoom, and the rider. Pressing a cluster zooms in on it. */
+/** The items, clustered by zoom, and the rider. Pressing a cluster zooms in on it. */
 export function ClusteredMap<Item extends Candidate>(props: ClusteredMapProps<Item>): ReactElement {
   const { items, selectedItem, minItemZoom, describeItem, describeCluster, onItemPress } = props;
   const { camera, size, routes = NO_ROUTES, onCameraChange } = props;
   const { t } = useTranslation();
   const { MapView } = useServices();
   const position = usePrecisePosition();
-  const selectedId = selectedItem?.id;
-  const index = useMemo(() => {
-    const otherItems = items.filter(({ id }) => id !== selectedId);
-    return createClusterIndex(otherItems, minItemZoom);
-  }, [items, selectedId, minItemZoom]);
 
-  const visibleGroups = getVisibleGroups(index, camera, size);
-  const groups: MapGroup<Item>[] = selectedItem
-    ? [...visibleGroups, { kind: 'item', item: selectedItem }]
-    : visibleGroups;
+  const itemsById = useMemo(
+    () => new Map((selectedItem ? [...items, selectedItem] : items).map((item) => [item.id, item])),
+    [items, selectedItem],
+  );
+  const markers = useMemo(
+    () =>
+      [...itemsById.values()].map((item): MapMarker => {
+        const { id, lat, lon } = item;
+        return { id, lat, lon, isSelected: item === selectedItem, ...describeItem(item) };
+      }),
+    [itemsById, selectedItem, describeItem],
+  );
 
-  const createMarker = (group: MapGroup<Item>): MapMarker => {
-    if (group.kind === 'item') {
-      const { id, lat, lon } = group.item;
-      return { id, lat, lon, isSelected: id === selectedId, ...describeItem(group.item) };
-    }
-    const { id, lat, lon } = group;
-    const { text, label } = describeCluster(group.items);
-    const color = MARKER_COLORS.cluster;
-    return { id, lat, lon, shape: 'cluster', color, text, label: `${label}. ${t('map.zoomIn')}` };
+  const clustering: MapClustering = {
+    radius: CLUSTER_RADIUS,
+    minMarkerZoom: minItemZoom,
+    createMarker: ({ markerIds, ...cluster }) => {
+      const { text, label } = describeCluster(markerIds.flatMap((id) => itemsById.get(id) ?? []));
+      return {
+        ...cluster,
+        // Unlike an index's own ids, this survives a change of zoom, so the marker is not remounted.
+        id: `cluster:${markerIds[0]}:${markerIds.length}`,
+        shape: 'cluster',
+        color: MARKER_COLORS.cluster,
+        text,
+        label: `${label}. ${t('map.zoomIn')}`,
+      };
+    },
   };
-  const markers = groups.map(createMarker);
 
-  const pressMarker = (markerId: string): void => {
-    const group = groups[markers.findIndex(({ id }) => id === markerId)];
-    if (group?.kind === 'item') onItemPress?.(group.item);
-    if (group?.kind === 'cluster') {
-      onCameraChange?.({ lat: group.lat, lon: group.lon, zoom: group.expansionZoom });
-    }
+  const pressMarker = ({ id, lat, lon, expansionZoom }: MapMarker): void => {
+    const item = itemsById.get(id);
+    if (item) onItemPress?.(item);
+    if (expansionZoom !== undefined) onCameraChange?.({ lat, lon, zoom: expansionZoom });
   };
 
-  const riderMarker: MapMarker | null = position && {
+  const rider: MapMarker | null = position && {
     id: 'rider',
     lat: position.lat,
     lon: position.lon,
@@ -79,7 +86,10 @@ export function ClusteredMap<Item extends Candidate>(props: ClusteredMapProps<It
     <MapView
       camera={camera}
       size={size}
-      markers={riderMarker ? [riderMarker, ...markers] : markers}
+      markers={markers}
+      rider={rider}
+      // A preview cannot zoom in on a cluster.
+      clustering={onCameraChange && clustering}
       routes={routes}
       MarkerSymbol={MarkerSymbol}
       onCameraChange={onCameraChange}

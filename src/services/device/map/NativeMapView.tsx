@@ -1,20 +1,29 @@
-import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { Fragment, memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { Polyline, type Region } from 'react-native-maps';
+import type MapView from 'react-native-maps';
+import { Polyline, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { getBounds, getZoomForSpan, type Camera, type Size } from '@/domain/mapCamera';
+import { getBounds, getZoomForSpan, isSameCamera, type Camera, type Size } from '@/domain/mapCamera';
 import { MAP_COLORS, useMapScheme } from '@/theme/mapColors';
 
-import type { MapRoute, MapViewProps } from '../../mapTypes';
+import type { MapMarker, MapRoute, MapViewProps } from '../../mapTypes';
+import { ClusteringMapView } from './ClusteringMapView';
 import { GOOGLE_MAP_STYLES } from './googleMapStyles';
 import { NativeMarker } from './NativeMarker';
 
 const CAMERA_ANIMATION_MS = 350;
+/** A map shows a requested zoom of 16 as 15.99, which the clustering library would floor to 15. */
+const ZOOM_MARGIN = 0.05;
+/** Less than the share of `size.height` that the view has, so that the width sets the zoom. */
+const REGION_HEIGHT_RATIO = 0.7;
 
-/** Apple Maps has no zoom levels, so the camera is a region. It is at most square: the width sets the zoom. */
+/** Apple Maps has no zoom levels, so the camera is a region. */
 function toRegion(camera: Camera, { width, height }: Size): Region {
-  const { west, south, east, north } = getBounds(camera, { width, height: Math.min(width, height) });
+  const { west, south, east, north } = getBounds(
+    { ...camera, zoom: camera.zoom + ZOOM_MARGIN },
+    { width, height: REGION_HEIGHT_RATIO * height },
+  );
   return {
     latitude: camera.lat,
     longitude: camera.lon,
@@ -37,7 +46,8 @@ const NativeRoute = memo(function NativeRoute(props: MapRoute & { zIndex: number
 
 /** Apple Maps on iOS and Google Maps on Android. The provider learns the viewport and nothing else. */
 export function NativeMapView(props: MapViewProps): ReactElement {
-  const { camera, size, markers, routes, MarkerSymbol, onCameraChange, onMarkerPress } = props;
+  const { camera, size, markers, rider, clustering, routes, MarkerSymbol, onCameraChange, onMarkerPress } =
+    props;
   const scheme = useMapScheme();
   const isMotionReduced = useReducedMotion();
   const map = useRef<MapView>(null);
@@ -46,15 +56,15 @@ export function NativeMapView(props: MapViewProps): ReactElement {
   const [isReady, setIsReady] = useState(false);
   const isInteractive = onCameraChange !== undefined;
 
-  // A new callback on each render would render every marker.
+  // A new callback on each render would rebuild the cluster index and render every marker.
   const latestOnMarkerPress = useRef(onMarkerPress);
   useEffect(() => {
     latestOnMarkerPress.current = onMarkerPress;
   });
-  const pressMarker = useCallback((markerId: string) => latestOnMarkerPress.current?.(markerId), []);
+  const pressMarker = useCallback((marker: MapMarker) => latestOnMarkerPress.current?.(marker), []);
 
   useEffect(() => {
-    if (!isReady || camera === shownCamera.current) return;
+    if (!isReady || isSameCamera(camera, shownCamera.current)) return;
     shownCamera.current = camera;
     map.current?.animateToRegion(toRegion(camera, size), isMotionReduced ? 0 : CAMERA_ANIMATION_MS);
   }, [camera, size, isReady, isMotionReduced]);
@@ -67,8 +77,12 @@ export function NativeMapView(props: MapViewProps): ReactElement {
   };
 
   return (
-    <MapView
-      ref={map}
+    <ClusteringMapView
+      mapRef={map}
+      markers={markers}
+      clustering={clustering}
+      MarkerSymbol={MarkerSymbol}
+      onSymbolPress={pressMarker}
       style={StyleSheet.absoluteFill}
       initialRegion={initialRegion}
       onMapReady={() => setIsReady(true)}
@@ -80,7 +94,7 @@ export function NativeMapView(props: MapViewProps): ReactElement {
       zoomEnabled={isInteractive}
       rotateEnabled={false}
       pitchEnabled={false}
-      // The rider is one of `markers`, so the provider's own location service stays off.
+      // The rider is a marker, so the provider's own location service stays off.
       showsUserLocation={false}
       showsMyLocationButton={false}
       showsPointsOfInterests={false}
@@ -88,12 +102,13 @@ export function NativeMapView(props: MapViewProps): ReactElement {
       toolbarEnabled={false}
       moveOnMarkerPress={false}
     >
-      {routes.map((route, index) => (
-        <NativeRoute key={route.id} {...route} zIndex={index} />
-      ))}
-      {markers.map((marker) => (
-        <NativeMarker key={marker.id} {...marker} MarkerSymbol={MarkerSymbol} onPress={pressMarker} />
-      ))}
-    </MapView>
+      {/* Apple Maps ignores `zIndex` and draws a new or changed route on top, so all remount in order. */}
+      <Fragment key={routes.map(({ id, color }) => id + color).join()}>
+        {routes.map((route, index) => (
+          <NativeRoute key={route.id} {...route} zIndex={index} />
+        ))}
+      </Fragment>
+      {rider && <NativeMarker {...rider} MarkerSymbol={MarkerSymbol} onPress={pressMarker} />}
+    </ClusteringMapView>
   );
 }

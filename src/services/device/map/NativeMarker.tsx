@@ -8,9 +8,9 @@ export const REDRAW_DURATION_MS = 500;
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
-interface NativeMarkerProps extends MapMarker {
+export interface NativeMarkerProps extends MapMarker {
   MarkerSymbol: MapViewProps['MarkerSymbol'];
-  onPress: (markerId: string) => void;
+  onPress: (marker: MapMarker) => void;
 }
 
 function getZIndex({ shape, isSelected }: MarkerAppearance): number {
@@ -20,7 +20,9 @@ function getZIndex({ shape, isSelected }: MarkerAppearance): number {
 
 /** A tracked marker is redrawn on every frame and an untracked one never, so it tracks only after a change. */
 export const NativeMarker = memo(function NativeMarker(props: NativeMarkerProps): ReactElement {
-  const { id, lat, lon, label, MarkerSymbol, onPress, ...appearance } = props;
+  const { MarkerSymbol, onPress, ...marker } = props;
+  const { id, lat, lon, label, shape, color, text, isSelected } = marker;
+  const appearance = { shape, color, text, isSelected };
   const appearanceKey = JSON.stringify(appearance);
   const [drawnKey, setDrawnKey] = useState<string | null>(null);
   // The bitmap is in flux from here on, even if the appearance reverts before the timeout.
@@ -39,9 +41,9 @@ export const NativeMarker = memo(function NativeMarker(props: NativeMarkerProps)
       zIndex={getZIndex(appearance)}
       tracksViewChanges={drawnKey !== appearanceKey}
       accessible
-      accessibilityRole={appearance.shape === 'rider' ? 'image' : 'button'}
+      accessibilityRole={shape === 'rider' ? 'image' : 'button'}
       accessibilityLabel={label}
-      onPress={() => onPress(id)}
+      onPress={() => onPress(marker)}
     >
       <MarkerSymbol {...appearance} />
     </Marker>
