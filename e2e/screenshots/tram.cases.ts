@@ -1,5 +1,16 @@
+import type { Page } from '@playwright/test';
+
 import { relaunchOffline, relaunchWithStaleData, suspendLiveRequests } from '../support/appActions';
 import { defineScreenshots } from '../support/defineScreenshots';
+
+async function openPinDialog(page: Page) {
+  await page.getByRole('switch').click();
+}
+
+async function pinAsHome(page: Page) {
+  await openPinDialog(page);
+  await page.getByRole('button', { name: /^(Home|Casa)$/ }).click();
+}
 
 defineScreenshots('tram', [
   { name: 'live', path: '/tram' },
@@ -11,6 +22,9 @@ defineScreenshots('tram', [
   { name: 'offline', path: '/tram', interact: relaunchOffline },
   { name: 'source-error', path: '/tram', scenario: 'outage' },
   { name: 'frozen-feed', path: '/tram', scenario: 'frozenFeed' },
+  { name: 'last-service', path: '/tram', scenario: 'lastService' },
+  { name: 'pin-dialog', path: '/tram', interact: openPinDialog },
+  { name: 'pinned', path: '/tram', interact: pinAsHome },
   { name: 'at-stop', path: '/tram', devSettings: { positionPreset: 'atStop' } },
   { name: 'long-walk', path: '/tram', devSettings: { positionPreset: 'longWalk' } },
   { name: 'approximate-location', path: '/tram', devSettings: { positionPreset: 'approximate' } },
@@ -30,6 +44,7 @@ defineScreenshots('tram', [
   { name: 'split-stop', path: '/tram/2401' },
   { name: 'terminus', path: '/tram/101' },
   { name: 'unknown-stop', path: '/tram/9999' },
+  { name: 'unknown-link', path: '/metro' },
   { name: 'line', path: '/tram/line' },
   { name: 'line-source-error', path: '/tram/line', scenario: 'outage' },
 ]);

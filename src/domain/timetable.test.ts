@@ -38,3 +38,11 @@ test.each([
 test('a stored timetable whose days have all passed gives no schedule', () => {
   expect(getSchedule(buildTimetableWeek(), toInstantMs('08:00') + 30 * DAY_MS)).toBeNull();
 });
+
+test('during a break in service, the line is not running and resumes in the next served hour', () => {
+  const day = { ...buildTimetableDay({ isExpired: true }), hourlyHeadways_min: [20, null, null, 30] };
+  expect(getSchedule([day], toInstantMs('06:30'))).toMatchObject({
+    isRunning: false,
+    resumption: { atMs: toInstantMs('08:00'), isApproximate: true },
+  });
+});

@@ -30,8 +30,8 @@ export function formatHeadway(t: TFunction, minutes: number, isSpoken = false): 
 
 /** "Every 8 min · until 23:10" while the line runs; otherwise "Resumes at 05:00". */
 export function formatSchedule(t: TFunction, schedule: Schedule, nowMs: number, isSpoken = false): string {
-  const { isRunning, firstDepartureMs, lastDepartureMs, headwayMinutes } = schedule;
-  if (isRunning) {
+  const { resumption, lastDepartureMs, headwayMinutes } = schedule;
+  if (!resumption) {
     const time = formatClockTime(lastDepartureMs);
     if (headwayMinutes === null) return t('timetable.runsUntil', { time });
     return [formatHeadway(t, headwayMinutes, isSpoken), t('timetable.until', { time })].join(
@@ -39,9 +39,9 @@ export function formatSchedule(t: TFunction, schedule: Schedule, nowMs: number, 
     );
   }
 
-  const time = formatClockTime(firstDepartureMs);
-  if (firstDepartureMs - nowMs <= MAX_UNDATED_WAIT_MS) return t('timetable.resumesAt', { time });
-  return t('timetable.resumesOn', { time, weekday: formatWeekday(t, getCityWeekday(firstDepartureMs)) });
+  const time = `${resumption.isApproximate ? '~' : ''}${formatClockTime(resumption.atMs)}`;
+  if (resumption.atMs - nowMs <= MAX_UNDATED_WAIT_MS) return t('timetable.resumesAt', { time });
+  return t('timetable.resumesOn', { time, weekday: formatWeekday(t, getCityWeekday(resumption.atMs)) });
 }
 
 /** "Timetable: every 8 min · until 23:10", so that a frequency is not taken for live data. */
