@@ -1,5 +1,6 @@
 //! Server of the Cierzo app.
 
+pub mod allocator;
 pub mod bike;
 pub mod bus;
 pub mod clock;

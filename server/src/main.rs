@@ -1,7 +1,7 @@
 use std::io::{self, IsTerminal};
 
 use cierzo_server::config::Config;
-use cierzo_server::{routes, server};
+use cierzo_server::{allocator, routes, server};
 use clap::{Command, CommandFactory, FromArgMatches};
 use tracing::level_filters::LevelFilter;
 use tracing_subscriber::EnvFilter;
@@ -24,5 +24,6 @@ async fn main() -> anyhow::Result<()> {
         .with_env_filter(filter)
         .with_ansi(io::stdout().is_terminal())
         .init();
+    allocator::release_large_blocks_on_free();
     server::serve(Config::from_arg_matches(&matches)?).await
 }

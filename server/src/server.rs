@@ -14,6 +14,7 @@ use crate::config::Config;
 use crate::routes::build_router;
 use crate::state::AppState;
 
+const GTFS_REFRESH_INTERVAL: Duration = Duration::from_hours(7 * 24);
 /// Longer than any request; bounds the shutdown when a client stalls in the middle of one.
 const DRAIN_TIMEOUT: Duration = Duration::from_secs(10);
 
@@ -34,9 +35,16 @@ pub async fn serve(config: Config) -> anyhow::Result<()> {
         }
     });
 
-    let refresh_task = tokio::spawn(state.network.clone().refresh_periodically());
+    let refresh_task = tokio::spawn(
+        state
+            .network
+            .clone()
+            .refresh_periodically(GTFS_REFRESH_INTERVAL),
+    );
     let (shutdown_sender, shutdown_receiver) = oneshot::channel::<()>();
-    let server = axum::serve(listener, build_router(state.clone())).with_graceful_shutdown(async {
+    // Given a `Router` itself, `serve` copies all of its routes for each connection.
+    let service = build_router(state.clone()).into_make_service();
+    let server = axum::serve(listener, service).with_graceful_shutdown(async {
         shutdown_receiver.await.ok();
     });
     let server_task = tokio::spawn(server.into_future());

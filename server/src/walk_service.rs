@@ -1,11 +1,12 @@
-//! Runs street searches off the async runtime, a bounded number at a time.
+//! Runs street searches on their own threads, so that they never delay the async runtime.
 
 use std::path::PathBuf;
 use std::sync::Arc;
 use std::thread::available_parallelism;
 
 use anyhow::Context;
-use tokio::sync::Semaphore;
+use rayon::{ThreadPool, ThreadPoolBuilder};
+use tokio::sync::{Semaphore, oneshot};
 use tokio::task::spawn_blocking;
 
 use crate::error::ApiError;
@@ -19,39 +20,40 @@ const MAX_PENDING_SEARCHES: usize = 512;
 
 pub struct WalkService {
     graph: Arc<StreetGraph>,
-    running_searches: Arc<Semaphore>,
+    search_threads: ThreadPool,
     pending_searches: Semaphore,
 }
 
 impl WalkService {
     pub async fn load(street_data_path: PathBuf) -> anyhow::Result<Self> {
         let graph = spawn_blocking(move || StreetGraph::load(&street_data_path)).await??;
-        let search_count = available_parallelism()?.get().min(MAX_CONCURRENT_SEARCHES);
+        let search_threads = ThreadPoolBuilder::new()
+            .num_threads(available_parallelism()?.get().min(MAX_CONCURRENT_SEARCHES))
+            .thread_name(|index| format!("walk-{index}"))
+            // Without a handler, a panic aborts the process. The request reports the failure.
+            .panic_handler(drop)
+            .build()?;
         Ok(Self {
             graph: Arc::new(graph),
-            running_searches: Arc::new(Semaphore::new(search_count)),
+            search_threads,
             pending_searches: Semaphore::new(MAX_PENDING_SEARCHES),
         })
     }
 
     pub async fn compute_walk(&self, origin: Point, destination: Point) -> Result<Walk, ApiError> {
-        let _pending_permit = self
+        let _permit = self
             .pending_searches
             .try_acquire()
             .map_err(|_| ApiError::Overloaded)?;
-        let running_permit = self
-            .running_searches
-            .clone()
-            .acquire_owned()
-            .await
-            .context("search semaphore closed")?;
         let graph = self.graph.clone();
-        let search = spawn_blocking(move || {
-            // Held by the search, which continues when the request is cancelled.
-            let _running_permit = running_permit;
-            graph.compute_walk(origin, destination)
+        let (sender, receiver) = oneshot::channel();
+        self.search_threads.spawn(move || {
+            // The job of a cancelled request stays in the queue, and must not cost a search.
+            if !sender.is_closed() {
+                sender.send(graph.compute_walk(origin, destination)).ok();
+            }
         });
-        let result = search.await.context("street search panicked")?;
+        let result = receiver.await.context("street search panicked")?;
         result.map_err(|error| ApiError::OutsideCoverage(error.to_string()))
     }
 }

@@ -20,7 +20,6 @@ use crate::upstream::cache::SourceStatus;
 use crate::upstream::client::UpstreamClient;
 use crate::upstream::run_with_timeout;
 
-const REFRESH_INTERVAL: Duration = Duration::from_hours(7 * 24);
 /// The real file has 7 MB.
 const MAX_ARCHIVE_BYTES: usize = 32 * 1024 * 1024;
 const SHARED_MAX_AGE_S: u32 = 300;
@@ -92,14 +91,14 @@ impl NetworkStore {
         result
     }
 
-    /// Refreshes now, then weekly, and sooner after a failure.
-    pub async fn refresh_periodically(self: Arc<Self>) {
+    /// Refreshes now, then after each `interval`, and sooner after a failure.
+    pub async fn refresh_periodically(self: Arc<Self>, interval: Duration) {
         let mut failure_count = 0;
         loop {
             let delay = match self.refresh().await {
                 Ok(()) => {
                     failure_count = 0;
-                    REFRESH_INTERVAL
+                    interval
                 }
                 Err(error) => {
                     let delay = compute_retry_delay(failure_count, self.snapshot.load().is_some());

@@ -16,7 +16,6 @@ use axum::http::{HeaderValue, header};
 use axum::middleware::from_fn;
 use tower::ServiceBuilder;
 use tower_http::catch_panic::CatchPanicLayer;
-use tower_http::compression::CompressionLayer;
 use tower_http::set_header::SetResponseHeaderLayer;
 use tower_http::trace::TraceLayer;
 use utoipa::OpenApi;
@@ -42,7 +41,8 @@ fn build_cached_routes() -> OpenApiRouter<SharedState> {
         .routes(routes!(timetable::get_timetable))
 }
 
-/// For routes that compute each response. No cache may store them.
+/// For routes that compute each response. No cache may store them. The proxy compresses them:
+/// `CompressionLayer` allocates a compressor per response, which costs as much as a street search.
 fn add_uncached_layers(routes: OpenApiRouter<SharedState>) -> OpenApiRouter<SharedState> {
     let layers = ServiceBuilder::new()
         .layer(
@@ -54,7 +54,6 @@ fn add_uncached_layers(routes: OpenApiRouter<SharedState>) -> OpenApiRouter<Shar
             header::CACHE_CONTROL,
             HeaderValue::from_static("no-store"),
         ))
-        .layer(CompressionLayer::new())
         .layer(CatchPanicLayer::custom(middleware::respond_to_panic))
         .layer(from_fn(middleware::enforce_timeout));
     routes.layer(layers)

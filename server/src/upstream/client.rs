@@ -37,8 +37,7 @@ impl UpstreamClient {
         if !response.status().is_success() {
             return Err(UpstreamError::Status(response.status()));
         }
-        // Reserved once: growing to the size of a GTFS file leaves the freed steps resident.
-        let mut body = Vec::with_capacity(max_bytes);
+        let mut body = Vec::new();
         while let Some(chunk) = response
             .chunk()
             .await

@@ -3,6 +3,7 @@
 //! All upstream data is synthetic, except in `capture` and `capture_feeds`.
 
 mod bike_stations;
+mod bounds;
 mod bus_estimates;
 mod bus_failures;
 mod capture;

@@ -1,3 +1,5 @@
+use std::time::Duration;
+
 use crate::support::{GtfsBuilder, START_TIME, TestApp, TramFeedBuilder};
 
 #[tokio::test]
@@ -36,6 +38,25 @@ async fn changed_file_gets_a_new_version() {
         app.get_json("/static/network").await["version"],
         previous["version"]
     );
+}
+
+#[tokio::test]
+async fn periodic_refresh_imports_each_new_file() {
+    let app = TestApp::start().await;
+    let interval = Duration::from_millis(10);
+    tokio::spawn(app.state.network.clone().refresh_periodically(interval));
+    for headsign in ["Cementerio", "Torrero"] {
+        let previous = app.get_json("/static/network").await;
+        let gtfs = GtfsBuilder::new().add_trip("unused", 0, headsign, &["p1", "p4"]);
+        app.mock_gtfs(gtfs.build()).await;
+        let wait_for_import = async {
+            while app.get_json("/static/network").await == previous {
+                tokio::time::sleep(interval).await;
+            }
+        };
+        let result = tokio::time::timeout(Duration::from_mins(1), wait_for_import).await;
+        assert!(result.is_ok(), "the file with {headsign} was not imported");
+    }
 }
 
 #[tokio::test]

@@ -1,74 +1,21 @@
 //! Tests of the real binary.
 
-use std::process::{ExitStatus, Stdio};
-
-use tokio::io::{AsyncBufReadExt, AsyncReadExt, BufReader};
-use tokio::process::Command;
-
-use crate::support::{STREET_FIXTURE_PATH, TestApp};
-
-fn build_command() -> Command {
-    let mut command = Command::new(env!("CARGO_BIN_EXE_cierzo-server"));
-    command.env_clear().kill_on_drop(true);
-    command
-}
-
-/// Starts the binary on a stored network, requests `uri`, sends SIGTERM and returns the exit
-/// status and the log that follows the start.
-async fn serve_one_request(uri: &str) -> (ExitStatus, String) {
-    let app = TestApp::start().await;
-    let config = &app.state.config;
-    let mut child = build_command()
-        .envs([
-            ("LISTEN_ADDRESS", "127.0.0.1:0"),
-            ("DATABASE_URL", &config.database_url),
-            ("CITY_API_URL", config.city_api_url.as_str()),
-            ("GBFS_URL", config.gbfs_url.as_str()),
-            ("GTFS_URL", config.gtfs_url.as_str()),
-            ("STREET_DATA_PATH", STREET_FIXTURE_PATH),
-            ("RUST_LOG", "info,tower_http=debug"),
-        ])
-        .stdout(Stdio::piped())
-        .spawn()
-        .unwrap();
-
-    let mut lines = BufReader::new(child.stdout.take().unwrap()).lines();
-    let base_url = loop {
-        let line = lines
-            .next_line()
-            .await
-            .unwrap()
-            .expect("the server exited before listening");
-        if let Some((_, url)) = line.split_once("listening on ") {
-            break url.to_owned();
-        }
-    };
-    reqwest::get(format!("{base_url}{uri}"))
-        .await
-        .unwrap()
-        .error_for_status()
-        .unwrap();
-
-    let kill_command = format!("kill -TERM {}", child.id().unwrap());
-    Command::new("sh")
-        .args(["-c", &kill_command])
-        .status()
-        .await
-        .unwrap();
-    let mut log = String::new();
-    lines.into_inner().read_to_string(&mut log).await.unwrap();
-    (child.wait().await.unwrap(), log)
-}
+use crate::support::{GtfsBuilder, ServerProcess, TestApp, build_server_command};
 
 #[tokio::test]
 async fn sigterm_causes_a_clean_exit() {
-    let (status, _) = serve_one_request("/health").await;
+    let app = TestApp::start().await;
+    let (status, _) = ServerProcess::spawn(&app, "info").await.terminate().await;
     assert!(status.success(), "{status}");
 }
 
 #[tokio::test]
 async fn request_log_has_no_query_string_or_client_address() {
-    let (_, log) = serve_one_request("/walk?fromLat=41.647&fromLon=-0.882&toStop=1301").await;
+    let app = TestApp::start().await;
+    let server = ServerProcess::spawn(&app, "info,tower_http=debug").await;
+    let uri = "/walk?fromLat=41.647&fromLon=-0.882&toStop=1301";
+    assert_eq!(server.get_status(uri).await, 200);
+    let (_, log) = server.terminate().await;
     assert!(log.contains("route=\"/walk\""), "{log}");
     assert!(
         !log.contains("fromLat") && !log.contains("127.0.0.1"),
@@ -78,7 +25,51 @@ async fn request_log_has_no_query_string_or_client_address() {
 
 #[tokio::test]
 async fn openapi_command_needs_no_configuration() {
-    let output = build_command().arg("openapi").output().await.unwrap();
-    let document: serde_json::Value = serde_json::from_slice(&output.stdout).unwrap();
+    let output = build_server_command().arg("openapi").output().await;
+    let document: serde_json::Value = serde_json::from_slice(&output.unwrap().stdout).unwrap();
     assert_eq!(document["info"]["title"], "Cierzo API");
+}
+
+/// Inverts the first byte of the checksum in the last entry of the central directory.
+fn corrupt_checksum(mut archive: Vec<u8>) -> Vec<u8> {
+    const CHECKSUM_OFFSET: usize = 16;
+    let entry_index = archive.windows(4).rposition(|bytes| bytes == b"PK\x01\x02");
+    archive[entry_index.unwrap() + CHECKSUM_OFFSET] ^= 0xff;
+    archive
+}
+
+#[tokio::test]
+async fn invalid_gtfs_file_is_logged_with_its_cause_and_not_used() {
+    let archive = GtfsBuilder::new().build();
+    let expanding_gtfs = GtfsBuilder::new().edit_file("routes.txt", |text| {
+        text.to_owned() + &",\n".repeat(1 << 20)
+    });
+    for (content, expected_cause) in [
+        (Vec::new(), "not a valid ZIP archive"),
+        (
+            archive[..archive.len() / 2].to_vec(),
+            "not a valid ZIP archive",
+        ),
+        (corrupt_checksum(archive), "trips.txt: Invalid checksum"),
+        (expanding_gtfs.build(), "routes.txt: more than 2000 rows"),
+    ] {
+        let app = TestApp::start().await;
+        app.mock_gtfs(content).await;
+        let mut server = ServerProcess::spawn(&app, "info").await;
+        let message = server.wait_for_log("GTFS refresh failed").await;
+        assert!(message.contains(expected_cause), "{message}");
+        assert_eq!(server.get_status("/static/network").await, 200);
+    }
+}
+
+#[tokio::test]
+async fn first_start_during_an_outage_becomes_ready_when_the_source_recovers() {
+    let app = TestApp::start_without_network().await;
+    let mut server = ServerProcess::spawn(&app, "info").await;
+    server.wait_for_log("GTFS refresh failed").await;
+    assert_eq!(server.get_status("/health").await, 503);
+
+    app.mock_gtfs(GtfsBuilder::new().build()).await;
+    server.wait_for_log("imported the network").await;
+    assert_eq!(server.get_status("/health").await, 200);
 }

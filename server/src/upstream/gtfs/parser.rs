@@ -168,9 +168,7 @@ fn read_stop_times(
     trips: &IndexedRows<Trip>,
     stops: &IndexedRows<Stop>,
 ) -> anyhow::Result<Vec<StopTime>> {
-    // Unused capacity is never resident. The allocator maps a block of this size separately and
-    // returns it to the system after the import, whereas a growing vector stays in its heap.
-    let mut stop_times = Vec::with_capacity(STOP_TIMES.max_rows);
+    let mut stop_times = Vec::new();
     // The rows of a trip are normally consecutive, so its id is looked up once.
     let mut current_trip_id = String::new();
     let mut current_trip_index = None;

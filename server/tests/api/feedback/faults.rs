@@ -1,16 +1,12 @@
 //! A killed process, and a database that is locked or read-only.
 
-use std::process::Stdio;
-
 use serde_json::Value;
 use sqlx::{Connection, SqliteConnection};
-use tokio::io::{AsyncBufReadExt, BufReader};
-use tokio::process::{Child, Command};
 use tokio::sync::mpsc;
 use uuid::Uuid;
 
 use super::client::{THREAD_ID, build_message};
-use crate::support::{STREET_FIXTURE_PATH, TestApp, TramFeedBuilder};
+use crate::support::{ServerProcess, TestApp, TramFeedBuilder};
 
 /// Returns a connection that holds the write lock until it is closed.
 async fn lock_database(app: &TestApp) -> SqliteConnection {
@@ -65,30 +61,6 @@ async fn feedback_recovers_when_the_lock_is_released() {
     assert_eq!(app.post_message(&message).await.status, 201);
 }
 
-/// Starts the binary on the database and mock sources of `app`, and returns its base URL.
-async fn spawn_server(app: &TestApp) -> (Child, String) {
-    let config = &app.state.config;
-    let mut child = Command::new(env!("CARGO_BIN_EXE_cierzo-server"))
-        .env_clear()
-        .arg("--listen-address=127.0.0.1:0")
-        .args(["--database-url", &config.database_url])
-        .args(["--city-api-url", config.city_api_url.as_str()])
-        .args(["--gbfs-url", config.gbfs_url.as_str()])
-        .args(["--gtfs-url", config.gtfs_url.as_str()])
-        .args(["--street-data-path", STREET_FIXTURE_PATH])
-        .kill_on_drop(true)
-        .stdout(Stdio::piped())
-        .spawn()
-        .unwrap();
-    let mut lines = BufReader::new(child.stdout.as_mut().unwrap()).lines();
-    while let Some(line) = lines.next_line().await.unwrap() {
-        if let Some((_, base_url)) = line.split_once("listening on ") {
-            return (child, base_url.to_owned());
-        }
-    }
-    panic!("the server exited before listening");
-}
-
 /// Posts until a request fails, and reports each acknowledged message.
 async fn write_messages(
     base_url: String,
@@ -108,17 +80,17 @@ async fn sigkill_during_writes_loses_no_acknowledged_message() {
     const MESSAGES_BEFORE_KILL: usize = 40;
     let app = TestApp::start().await;
     app.state.database.close().await;
-    let (mut child, base_url) = spawn_server(&app).await;
+    let mut server = ServerProcess::spawn(&app, "info").await;
     let (sender, mut receiver) = mpsc::unbounded_channel();
     for sender in vec![sender; 4] {
-        tokio::spawn(write_messages(base_url.clone(), sender));
+        tokio::spawn(write_messages(server.base_url.clone(), sender));
     }
 
     let mut acknowledged = Vec::new();
     while let Some(message) = receiver.recv().await {
         acknowledged.push(message);
         if acknowledged.len() == MESSAGES_BEFORE_KILL {
-            child.kill().await.unwrap();
+            server.kill().await;
         }
     }
 

@@ -1,7 +1,7 @@
 //! Feedback from riders and replies from staff.
 
 mod admin;
-mod client;
+pub mod client;
 mod deletion;
 mod faults;
 mod inbox;

@@ -18,7 +18,7 @@ use wiremock::{Mock, MockServer, ResponseTemplate};
 
 use super::{GtfsBuilder, TestClock, TestResponse, TramFeedBuilder};
 
-pub const STREET_FIXTURE_PATH: &str =
+const STREET_FIXTURE_PATH: &str =
     concat!(env!("CARGO_MANIFEST_DIR"), "/tests/walk/fixture.osm.pbf");
 pub const TRAM_LIST_PATH: &str = "/city/transporte-urbano/parada-tranvia.json";
 pub const GTFS_PATH: &str = "/gtfs.zip";
@@ -146,13 +146,14 @@ impl TestApp {
         }
     }
 
+    pub async fn mock_gtfs(&self, archive: Vec<u8>) {
+        let response = ResponseTemplate::new(200).set_body_bytes(archive);
+        self.mock_upstream(GTFS_PATH, response).await;
+    }
+
     /// Publishes `archive` on the mock server and runs one network refresh.
     pub async fn import_gtfs(&self, archive: Vec<u8>) -> anyhow::Result<()> {
-        self.mock_upstream(
-            GTFS_PATH,
-            ResponseTemplate::new(200).set_body_bytes(archive),
-        )
-        .await;
+        self.mock_gtfs(archive).await;
         self.state.network.refresh().await
     }
 
