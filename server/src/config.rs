@@ -83,7 +83,7 @@ fn parse_http_url(text: &str) -> anyhow::Result<Url> {
     Ok(url)
 }
 
-/// Adds the trailing slash without which `Url::join` would replace the last path segment.
+/// Adds the trailing slash, so that a relative path can be appended.
 fn parse_base_url(text: &str) -> anyhow::Result<Url> {
     let mut url = parse_http_url(text)?;
     url.set_path(&format!("{}/", url.path().trim_end_matches('/')));

@@ -23,6 +23,17 @@ pub fn collapse_whitespace(text: &str) -> String {
     text.split_whitespace().collect::<Vec<_>>().join(" ")
 }
 
+/// Splits `Ci1` into `("Ci", "1")`.
+pub fn split_trailing_digits(text: &str) -> (&str, &str) {
+    let prefix = text.trim_end_matches(|character: char| character.is_ascii_digit());
+    text.split_at(prefix.len())
+}
+
+/// Composes accents with their letters, and collapses white space.
+pub fn normalize_text(text: &str) -> String {
+    collapse_whitespace(&text.nfc().collect::<String>())
+}
+
 /// Converts the first character to upper case.
 pub fn capitalize_word(word: &str) -> String {
     let mut characters = word.chars();

@@ -19,7 +19,7 @@ use crate::upstream::{UpstreamError, run_with_timeout};
 const SHARED_MAX_AGE_S: u32 = 10;
 /// Each source's share of the deadline. The remainder lets a partial list be served in time.
 const SOURCE_TIMEOUT_RATIO: f32 = 0.48;
-/// A list with fewer of the known stations is truncated; the city has served 132 of 276.
+/// A list with fewer usable stations is compared with GBFS; the city has served 132 of 276.
 const MIN_COMPLETE_PERCENT: usize = 90;
 /// A station that the sources omit keeps its last report for this long.
 const MAX_ABSENCE: TimeDelta = TimeDelta::hours(24);
@@ -63,13 +63,17 @@ impl Source for BikeSource {
 
         let city_result = run_with_timeout(timeout, fetch_city_stations(&self.city_api, now)).await;
         let reports = match city_result {
-            Ok(reports) if reports.len() * 100 >= known_stations.len() * MIN_COMPLETE_PERCENT => {
-                reports
-            }
-            Ok(reports) => {
-                tracing::warn!("the city lists only {} bike stations", reports.len());
-                self.fetch_fallback(timeout).await.unwrap_or(reports)
-            }
+            Ok(reports) if is_complete(&reports, known_stations, now) => reports,
+            Ok(reports) => match self.fetch_fallback(timeout).await {
+                Ok(fallback) if count_usable(&fallback, now) > count_usable(&reports, now) => {
+                    tracing::warn!(
+                        "the city lists only {} usable bike stations",
+                        count_usable(&reports, now)
+                    );
+                    fallback
+                }
+                _ => reports,
+            },
             Err(error) => {
                 tracing::warn!(
                     "the city's bike list failed: {:#}",
@@ -105,6 +109,19 @@ impl BikeSource {
     }
 }
 
+/// The first list is never known to be complete.
+fn is_complete(reports: &[StationReport], known: &[KnownStation], now: DateTime<Utc>) -> bool {
+    let expected_count = known.len().max(reports.len());
+    !known.is_empty() && count_usable(reports, now) * 100 >= expected_count * MIN_COMPLETE_PERCENT
+}
+
+fn count_usable(reports: &[StationReport], now: DateTime<Utc>) -> usize {
+    reports
+        .iter()
+        .filter(|report| report.is_usable(now))
+        .count()
+}
+
 fn merge_stations(
     known_stations: &[KnownStation],
     reports: Vec<StationReport>,
@@ -128,6 +145,7 @@ fn merge_stations(
 }
 
 fn build_station(report: StationReport) -> BikeStation {
+    let is_active = report.is_active();
     BikeStation {
         id: report.id,
         post_number: report.post_number,
@@ -136,7 +154,7 @@ fn build_station(report: StationReport) -> BikeStation {
         lon: round_coordinate(report.position.lon),
         bikes: report.bike_count,
         docks: report.dock_count,
-        status: if report.is_renting || report.is_returning {
+        status: if is_active {
             BikeStationStatus::Active
         } else {
             BikeStationStatus::OutOfService

@@ -4,7 +4,7 @@ use std::sync::{Mutex, MutexGuard, PoisonError};
 use std::time::Duration;
 
 use tokio::sync::Semaphore;
-use tokio::time::{Instant, timeout};
+use tokio::time::{Instant, timeout_at};
 
 use super::circuit_breaker::CircuitBreaker;
 use crate::clock::SharedClock;
@@ -47,18 +47,23 @@ impl PoleClient {
         is_admitted.then_some(()).ok_or(UpstreamError::CircuitOpen)
     }
 
-    /// Makes up to `attempt_count` requests in one slot, within `total_timeout`.
+    /// Makes up to `attempt_count` requests in one slot, within `request_timeout` of getting the slot
+    /// and by `deadline`.
     ///
-    /// The wait for a slot may take half of that time. Otherwise, under overload, every request
-    /// would start just before its deadline and none would complete.
+    /// The wait for a slot leaves half of `request_timeout`. Otherwise, under overload, every
+    /// request would start just before its deadline and none would complete.
     pub async fn fetch_pole(
         &self,
         pole_id: &str,
         attempt_count: u8,
-        total_timeout: Duration,
+        request_timeout: Duration,
+        deadline: Instant,
     ) -> Result<Vec<LineReport>, UpstreamError> {
-        let started_at = Instant::now();
-        let Ok(Ok(_slot)) = timeout(total_timeout / 2, self.request_slots.acquire()).await else {
+        let latest_start = deadline - request_timeout / 2;
+        if Instant::now() > latest_start {
+            return Err(UpstreamError::QueueTimeout);
+        }
+        let Ok(Ok(_slot)) = timeout_at(latest_start, self.request_slots.acquire()).await else {
             return Err(UpstreamError::QueueTimeout);
         };
         let attempts = async {
@@ -69,13 +74,16 @@ impl PoleClient {
             }
             self.request_pole(pole_id).await
         };
-        let remaining_time = total_timeout.saturating_sub(started_at.elapsed());
+        let remaining_time = request_timeout.min(deadline - Instant::now());
         let result = run_with_timeout(remaining_time, attempts).await;
 
         let mut circuit_breaker = self.lock_circuit_breaker();
-        match result {
+        match &result {
             Ok(_) => circuit_breaker.record_success(self.clock.now()),
-            Err(_) => circuit_breaker.record_failure(pole_id, self.clock.now()),
+            Err(error) => {
+                tracing::debug!(pole_id, "pole request failed: {error}");
+                circuit_breaker.record_failure(pole_id, self.clock.now());
+            }
         }
         result
     }

@@ -91,16 +91,14 @@ fn resolve_destination(
     direction: Option<&BusDirection>,
     destination: &str,
 ) -> String {
-    let Some(direction) = direction else {
-        return normalize_name(destination);
-    };
-    if destination.is_empty() || has_headsign(direction, destination) {
+    if let Some(direction) = direction
+        && (destination.is_empty() || has_headsign(direction, destination))
+    {
         return direction.headsign.clone();
     }
-    direction
-        .pole_ids
+    network
+        .bus_poles
         .iter()
-        .filter_map(|id| network.find_bus_pole(id))
         .find(|pole| is_spelling_of(destination, &pole.street))
         .map_or_else(|| normalize_name(destination), |pole| pole.street.clone())
 }

@@ -4,6 +4,7 @@ use std::sync::Arc;
 use std::time::Duration;
 
 use chrono::TimeDelta;
+use tokio::time::Instant;
 
 use super::client::PoleClient;
 use super::projection::{PrecedingPole, find_preceding_poles};
@@ -17,9 +18,10 @@ use crate::upstream::cache::{Snapshot, Source};
 const SHARED_MAX_AGE_S: u32 = 5;
 /// Valid requests fail intermittently, so the pole itself gets one retry.
 const ATTEMPT_COUNT: u8 = 2;
-/// Shares of the deadline. Two requests at the city's usual 1.3 s fit in the first.
-const POLE_TIMEOUT_RATIO: f32 = 0.6;
-const PRECEDING_POLE_TIMEOUT_RATIO: f32 = 0.38;
+/// Shares of the fetch's timeout. Two requests at the city's usual 1.3 s fit in the first, and the
+/// second lets a projection that has only one of its poles be served in time.
+const REQUEST_TIMEOUT_RATIO: f32 = 0.6;
+const DEADLINE_RATIO: f32 = 0.98;
 
 pub struct PoleSource {
     pub pole_id: String,
@@ -42,18 +44,19 @@ impl Source for PoleSource {
     ) -> Result<Self::Data, UpstreamError> {
         let network = &self.network.get_snapshot()?.network;
         self.client.check_circuit_breaker()?;
-        let pole_timeout = timeout.mul_f32(POLE_TIMEOUT_RATIO);
+        let request_timeout = timeout.mul_f32(REQUEST_TIMEOUT_RATIO);
+        let deadline = Instant::now() + timeout.mul_f32(DEADLINE_RATIO);
         let fetch = self
             .client
-            .fetch_pole(&self.pole_id, ATTEMPT_COUNT, pole_timeout);
+            .fetch_pole(&self.pole_id, ATTEMPT_COUNT, request_timeout, deadline);
         match fetch.await {
             Ok(reports) => Ok(resolve_reports(network, &self.pole_id, reports)),
             // More requests would only lengthen the queue.
             Err(UpstreamError::QueueTimeout) => Err(UpstreamError::QueueTimeout),
-            Err(error) => {
-                let timeout = timeout.mul_f32(PRECEDING_POLE_TIMEOUT_RATIO);
-                self.fetch_projection(network, timeout).await.ok_or(error)
-            }
+            Err(error) => self
+                .fetch_projection(network, request_timeout, deadline)
+                .await
+                .ok_or(error),
         }
     }
 
@@ -87,12 +90,16 @@ impl PoleSource {
     async fn fetch_projection(
         &self,
         network: &Network,
-        timeout: Duration,
+        request_timeout: Duration,
+        deadline: Instant,
     ) -> Option<Vec<LineArrivals>> {
         let project_from = async |preceding_pole: Option<&PrecedingPole<'_>>| {
             let preceding_pole = preceding_pole?;
             let pole_id = &preceding_pole.pole.id;
-            let reports = self.client.fetch_pole(pole_id, 1, timeout).await.ok()?;
+            let fetch = self
+                .client
+                .fetch_pole(pole_id, 1, request_timeout, deadline);
+            let reports = fetch.await.ok()?;
             Some(preceding_pole.project_arrivals(resolve_reports(network, pole_id, reports)))
         };
         let poles = find_preceding_poles(network, &self.pole_id);

@@ -9,7 +9,7 @@ pub struct Point {
 
 impl Point {
     /// Great-circle (haversine) distance to `other`, in metres.
-    pub fn distance_m(self, other: Point) -> f64 {
+    pub fn measure_distance_m(self, other: Point) -> f64 {
         let lat_sine = ((other.lat - self.lat).to_radians() / 2.0).sin();
         let lon_sine = ((other.lon - self.lon).to_radians() / 2.0).sin();
         let lat_cosines = self.lat.to_radians().cos() * other.lat.to_radians().cos();

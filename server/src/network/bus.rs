@@ -8,6 +8,7 @@ use super::geometry::{round_coordinate, simplify_shape};
 use super::names::normalize_name;
 use super::patterns::Pattern;
 use super::{BusDirection, BusLine, BusLineKind, BusPole};
+use crate::text::split_trailing_digits;
 use crate::upstream::gtfs::{RouteType, Stop};
 
 /// For a line without a valid `route_color`.
@@ -44,8 +45,8 @@ fn iter_poles<'a>(pattern: &Pattern<'a>) -> impl Iterator<Item = (u32, &'a Stop,
 
 /// Splits `Ci1` into `("CI", Some(1))`.
 fn split_line_code(code: &str) -> (String, Option<u32>) {
-    let prefix = code.trim_end_matches(|character: char| character.is_ascii_digit());
-    (prefix.to_uppercase(), code[prefix.len()..].parse().ok())
+    let (prefix, digits) = split_trailing_digits(code);
+    (prefix.to_uppercase(), digits.parse().ok())
 }
 
 /// `C1` and `C4` are shuttles, not circular lines.

@@ -49,7 +49,7 @@ fn locate_stop(shape: &[Point], stop: Point, min_position_m: f64) -> f64 {
     let stop = geo::Point(project_to_plane(stop));
     let mut end_m = 0.0;
     let candidates = shape.windows(2).filter_map(|ends| {
-        let length_m = ends[0].distance_m(ends[1]);
+        let length_m = ends[0].measure_distance_m(ends[1]);
         let start_m = end_m;
         end_m += length_m;
         if end_m < min_position_m {

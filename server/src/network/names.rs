@@ -2,14 +2,14 @@
 //!
 //! The operator title-cases them with an ASCII-only function and omits some accents.
 
-use crate::text::capitalize_word;
+use crate::text::{capitalize_word, normalize_text};
 
 const PREPOSITIONS: [&str; 5] = ["de", "del", "en", "con", "y"];
 const ARTICLES: [&str; 4] = ["el", "la", "las", "los"];
 const ACRONYMS: [&str; 6] = ["CDM", "CME", "IES", "MAZ", "RNE", "TV"];
 const NUMBER_SIGN: &str = "N.º";
 const NUMBER_SIGN_VARIANTS: [&str; 5] = ["N. º", "n.º", "Nº.", "Nº", "N°"];
-const SPELLING_CORRECTIONS: [(&str, &str); 22] = [
+const SPELLING_CORRECTIONS: [(&str, &str); 28] = [
     ("Alferez", "Alférez"),
     ("Alfocéa", "Alfocea"),
     ("Aljaferia", "Aljafería"),
@@ -18,17 +18,23 @@ const SPELLING_CORRECTIONS: [(&str, &str); 22] = [
     ("Av", "Av."),
     ("Av:", "Av."),
     ("Capitania", "Capitanía"),
+    ("Constitucion", "Constitución"),
     ("Cristobal", "Cristóbal"),
     ("Estacion", "Estación"),
     ("Garces", "Garcés"),
+    ("Guillen", "Guillén"),
     ("Itaca", "Ítaca"),
     ("Jimenez", "Jiménez"),
     ("Jose", "José"),
     ("Julian", "Julián"),
+    ("Kasan", "Kasán"),
     ("Léon", "León"),
+    ("Malibran", "Malibrán"),
     ("Maria", "María"),
     ("Paraiso", "Paraíso"),
+    ("Pleyades", "Pléyades"),
     ("Prolongacion", "Prolongación"),
+    ("Rodriguez", "Rodríguez"),
     ("Tomas", "Tomás"),
     ("Tranvia", "Tranvía"),
     ("Velazquez", "Velázquez"),
@@ -36,7 +42,7 @@ const SPELLING_CORRECTIONS: [(&str, &str); 22] = [
 
 /// Turns `Av. De La Ilustración N. º 28/Siglo Xxi` into `Av. de la Ilustración N.º 28 / Siglo XXI`.
 pub fn normalize_name(name: &str) -> String {
-    let mut text = name.replace('/', " / ").replace(" .", ".");
+    let mut text = normalize_text(name).replace('/', " / ").replace(" .", ".");
     if !text.contains(|letter: char| letter.is_ascii_lowercase()) {
         text = text.to_lowercase();
     }

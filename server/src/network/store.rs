@@ -4,7 +4,7 @@ use std::sync::Arc;
 use std::sync::atomic::{AtomicBool, Ordering};
 use std::time::Duration;
 
-use anyhow::Context;
+use anyhow::{Context, ensure};
 use arc_swap::ArcSwapOption;
 use bytes::Bytes;
 use chrono::{DateTime, Utc};
@@ -164,6 +164,9 @@ impl NetworkStore {
             })
         });
         let snapshot = import.await??;
+        if let Some(current) = self.snapshot.load().as_ref() {
+            check_completeness(&snapshot.network, &current.network)?;
+        }
         tracing::info!(
             version = snapshot.network.version,
             tram_stops = snapshot.network.tram_stops.len(),
@@ -174,6 +177,24 @@ impl NetworkStore {
         self.snapshot.store(Some(Arc::new(snapshot)));
         Ok(())
     }
+}
+
+/// A partial export is valid GTFS, but must replace neither the network nor the stored file.
+fn check_completeness(network: &Network, current: &Network) -> anyhow::Result<()> {
+    for (name, count, current_count) in [
+        (
+            "bus lines",
+            network.bus_lines.len(),
+            current.bus_lines.len(),
+        ),
+        ("poles", network.bus_poles.len(), current.bus_poles.len()),
+    ] {
+        ensure!(
+            count * 2 >= current_count,
+            "the GTFS file has {count} {name}, under half of the current {current_count}"
+        );
+    }
+    Ok(())
 }
 
 /// Exponential backoff. Without a network nothing can be served, so the delays are shorter.

@@ -24,7 +24,7 @@ pub fn build_tram_stops(patterns: &[Pattern]) -> anyhow::Result<Vec<TramStop>> {
     );
     for (left, right) in southbound.stops.iter().zip(northbound.stops.iter().rev()) {
         ensure!(
-            left.position.distance_m(right.position) <= MAX_PLATFORM_SEPARATION_M,
+            left.position.measure_distance_m(right.position) <= MAX_PLATFORM_SEPARATION_M,
             "tram platforms {} and {} are more than {MAX_PLATFORM_SEPARATION_M} m apart",
             left.id,
             right.id

@@ -2,11 +2,13 @@
 
 use std::collections::{BTreeMap, HashMap};
 
-use crate::network::{TramDirection, TramStop};
+use crate::network::{BusLine, TramDirection, TramStop};
 use crate::upstream::gtfs::{Feed, RouteType, StopTime, Trip};
 use crate::upstream::tram::normalize_platform_id;
 
 pub const TRAM_LINE_ID: &str = "L1";
+/// The regular trips of some lines end a few poles before the end of the route.
+const MAX_OMITTED_POLE_PERCENT: usize = 20;
 
 /// Kept to 4 bytes, because the real feed has 840,000 of them.
 pub struct Departure {
@@ -34,7 +36,30 @@ pub fn get_line_id<'a>(feed: &'a Feed, trip: &Trip) -> &'a str {
     }
 }
 
-pub fn index_departures(feed: &Feed, tram_stops: &[TramStop]) -> DepartureIndex {
+/// Whether a bus trip ends on its line's route, but far before the end that the headsign names.
+fn is_short_working(feed: &Feed, bus_lines: &[BusLine], trip: &Trip, last_stop: &StopTime) -> bool {
+    let Some(last_pole_number) = feed.stops[usize::from(last_stop.stop_index)].number else {
+        return false;
+    };
+    let last_pole_id = last_pole_number.to_string();
+    bus_lines
+        .iter()
+        .filter(|line| line.id == get_line_id(feed, trip))
+        .flat_map(|line| &line.directions)
+        .filter(|direction| direction.dir == trip.direction)
+        .any(|direction| {
+            let pole_ids = &direction.pole_ids;
+            let omitted_count = pole_ids.iter().rev().position(|id| *id == last_pole_id);
+            omitted_count
+                .is_some_and(|count| count * 100 > pole_ids.len() * MAX_OMITTED_POLE_PERCENT)
+        })
+}
+
+pub fn index_departures(
+    feed: &Feed,
+    tram_stops: &[TramStop],
+    bus_lines: &[BusLine],
+) -> DepartureIndex {
     let tram_stop_by_index: Vec<_> = feed
         .stops
         .iter()
@@ -59,6 +84,7 @@ pub fn index_departures(feed: &Feed, tram_stops: &[TramStop]) -> DepartureIndex 
             get_tram_stop(first_stop),
             get_tram_stop(last_stop),
         ) {
+            (RouteType::Bus, ..) if is_short_working(feed, bus_lines, trip, last_stop) => continue,
             (RouteType::Bus, ..) => trip.direction,
             (_, Some(first), Some(last)) if first.order < last.order => TramDirection::A as u8,
             (_, Some(_), Some(_)) => TramDirection::B as u8,

@@ -10,7 +10,7 @@ use super::TimetableDay;
 use super::calendar::LineCalendar;
 use super::day::{build_day, get_local_date};
 use super::index::{DepartureIndex, StopDepartures, TRAM_LINE_ID, get_line_id, index_departures};
-use crate::network::{TramDirection, TramStop};
+use crate::network::{BusLine, TramDirection, TramStop};
 use crate::upstream::gtfs::{Feed, RouteType};
 
 pub struct Schedule {
@@ -23,7 +23,11 @@ pub struct Schedule {
 }
 
 impl Schedule {
-    pub fn build(feed: &Feed, tram_stops: &[TramStop]) -> anyhow::Result<Self> {
+    pub fn build(
+        feed: &Feed,
+        tram_stops: &[TramStop],
+        bus_lines: &[BusLine],
+    ) -> anyhow::Result<Self> {
         let calendars_by_line_id = build_calendars(feed);
         let find_last_date = |is_tram: bool| {
             calendars_by_line_id
@@ -40,7 +44,7 @@ impl Schedule {
                 .iter()
                 .map(|service| service.dates.iter().copied().collect())
                 .collect(),
-            departures_by_stop: index_departures(feed, tram_stops),
+            departures_by_stop: index_departures(feed, tram_stops, bus_lines),
             calendars_by_line_id,
         })
     }

@@ -32,6 +32,7 @@ pub fn build_boards(
     let mut trams_by_platform = HashMap::new();
     for direction in [TramDirection::A, TramDirection::B] {
         let platforms = list_platforms(stops, direction);
+        check_coverage(&platforms, reports)?;
         let mut arrivals = reconstruct_arrivals(observe_platforms(&platforms, reports), now);
         continue_headway(&platforms, &mut arrivals, horizon, |platform| {
             network
@@ -48,18 +49,6 @@ pub fn build_boards(
                 .map(|platform| (direction, &platform.id))
                 .zip(arrivals),
         );
-    }
-
-    // A truncated or unparsable list must not read as "no trams expected".
-    let reported_count = trams_by_platform
-        .keys()
-        .filter(|(_, id)| reports.contains_key(*id))
-        .count();
-    let platform_count = trams_by_platform.len();
-    if trams_by_platform.values().all(Vec::is_empty) && reported_count * 2 <= platform_count {
-        return Err(UpstreamError::InvalidData(format!(
-            "the list has no arrival and only {reported_count} of {platform_count} platforms"
-        )));
     }
 
     let boards = stops.iter().map(|stop| {
@@ -86,6 +75,24 @@ pub fn build_boards(
         board
     });
     Ok(boards.collect())
+}
+
+/// A truncated, partly frozen or unparsable list must not read as "no trams expected".
+fn check_coverage(
+    platforms: &[&TramPlatform],
+    reports: &HashMap<String, PlatformReport>,
+) -> Result<(), UpstreamError> {
+    let reported_count = platforms
+        .iter()
+        .filter(|platform| reports.contains_key(&platform.id))
+        .count();
+    if reported_count * 2 <= platforms.len() {
+        return Err(UpstreamError::InvalidData(format!(
+            "only {reported_count} of the {} platforms of a direction have a valid row",
+            platforms.len()
+        )));
+    }
+    Ok(())
 }
 
 /// Returns the platforms of `direction` in travel order.

@@ -30,13 +30,20 @@ pub fn continue_headway(
         return;
     };
     let last_departure = last_tram.eta;
-    let terminus_index = platforms.len() - 1;
-    let destination = Destination {
-        platform_index: terminus_index,
-        name: platforms[terminus_index].name.clone(),
+    // When every tram from the origin ends at the same stop, the line may be closed beyond it.
+    let destination = if arrivals[0]
+        .iter()
+        .all(|tram| tram.destination == last_tram.destination)
+    {
+        last_tram.destination.clone()
+    } else {
+        Destination {
+            platform_index: platforms.len() - 1,
+            name: platforms[platforms.len() - 1].name.clone(),
+        }
     };
 
-    for (platform, trams) in platforms[..terminus_index].iter().zip(arrivals) {
+    for (platform, trams) in platforms[..destination.platform_index].iter().zip(arrivals) {
         let service_periods = list_service_periods(platform);
         // The last known tram can be a short working that does not reach this platform.
         let scheduled_eta = last_departure + TimeDelta::seconds(platform.running_time_s.into());

@@ -9,7 +9,7 @@ use serde_json::Value;
 
 use super::city::{CityApi, CityPage, check_freshness, parse_local_time};
 use super::client::UpstreamClient;
-use super::{UpstreamError, parse_rows};
+use super::{UpstreamError, append_path, parse_rows};
 use crate::geography::{Point, is_inside_city};
 
 const CITY_LIST_PATH: &str = "estacion-bicicleta.json";
@@ -30,6 +30,17 @@ pub struct StationReport {
     pub is_renting: bool,
     pub is_returning: bool,
     pub updated_at: DateTime<Utc>,
+}
+
+impl StationReport {
+    pub fn is_active(&self) -> bool {
+        self.is_renting || self.is_returning
+    }
+
+    /// Whether the station is in service and its counts are fresh.
+    pub fn is_usable(&self, now: DateTime<Utc>) -> bool {
+        self.is_active() && check_freshness([self.updated_at], now, MAX_AGE).is_ok()
+    }
 }
 
 #[derive(Deserialize)]
@@ -107,11 +118,7 @@ pub async fn fetch_gbfs_stations(
     directory_url: &Url,
     now: DateTime<Utc>,
 ) -> Result<Vec<StationReport>, UpstreamError> {
-    let fetch_file = |file_name: &str| {
-        let mut url = directory_url.clone();
-        url.set_path(&format!("{}{file_name}", directory_url.path()));
-        client.fetch_json::<GbfsFile>(url)
-    };
+    let fetch_file = |name| client.fetch_json::<GbfsFile>(append_path(directory_url, name));
     let (information_file, status_file) = tokio::try_join!(
         fetch_file("station_information.json"),
         fetch_file("station_status.json")

@@ -6,7 +6,7 @@ use serde_json::Value;
 
 use super::city::{CityApi, check_freshness, parse_local_time};
 use super::{UpstreamError, parse_rows};
-use crate::text::fold_text;
+use crate::text::{fold_text, split_trailing_digits};
 
 /// The city updates a pole every minute.
 const MAX_AGE: TimeDelta = TimeDelta::minutes(3);
@@ -41,6 +41,14 @@ struct LineRow {
     segundo: Option<String>,
 }
 
+impl LineRow {
+    fn iter_estimates(&self) -> impl Iterator<Item = &str> {
+        [&self.primero, &self.segundo]
+            .into_iter()
+            .filter_map(Option::as_deref)
+    }
+}
+
 /// Omits the lines that have no estimate.
 pub async fn fetch_line_reports(
     city_api: &CityApi,
@@ -54,35 +62,40 @@ pub async fn fetch_line_reports(
     let values = body.destinos.unwrap_or_default();
     let has_values = !values.is_empty();
     let rows: Vec<LineRow> = parse_rows(values).take(MAX_ROW_COUNT).collect();
-    // A change of format must not read as "no buses expected".
-    if has_values && rows.is_empty() {
-        return Err(UpstreamError::InvalidData(
-            "destinos has no valid row".into(),
-        ));
-    }
-    Ok(rows
-        .into_iter()
+    let has_unknown_text = rows
+        .iter()
+        .flat_map(LineRow::iter_estimates)
+        .any(is_unknown_estimate);
+    let has_unknown_format = has_unknown_text || (has_values && rows.is_empty());
+    let reports: Vec<_> = rows
+        .iter()
         .map(|row| parse_report(row, updated_at))
         .filter(|report| !report.etas.is_empty() && !report.line_code.is_empty())
-        .collect())
+        .collect();
+    // A change of format must not read as "no buses expected".
+    if has_unknown_format && reports.is_empty() {
+        return Err(UpstreamError::InvalidData(
+            "destinos has no valid estimate".into(),
+        ));
+    }
+    Ok(reports)
 }
 
 /// The sources write `Ci1` and `CI1`, `N6` and `N06`, `39` and `039`.
 pub fn normalize_line_code(code: &str) -> String {
     let code = fold_text(code).replace(' ', "");
-    let prefix = code.trim_end_matches(|character: char| character.is_ascii_digit());
-    format!("{prefix}{}", code[prefix.len()..].trim_start_matches('0'))
+    let (prefix, digits) = split_trailing_digits(&code);
+    format!("{prefix}{}", digits.trim_start_matches('0'))
 }
 
-fn parse_report(row: LineRow, updated_at: DateTime<Utc>) -> LineReport {
-    let destination = row.destino.unwrap_or_default();
+fn parse_report(row: &LineRow, updated_at: DateTime<Utc>) -> LineReport {
+    let destination = row.destino.as_deref().unwrap_or_default();
     LineReport {
         line_code: normalize_line_code(&row.linea),
         destination: destination.trim_end_matches([',', '.', ' ']).to_owned(),
-        etas: [row.primero, row.segundo]
-            .iter()
-            .flatten()
-            .filter_map(|text| parse_minutes(text))
+        etas: row
+            .iter_estimates()
+            .filter_map(parse_minutes)
             .map(|minutes| updated_at + TimeDelta::minutes(minutes.into()))
             .collect(),
     }
@@ -90,20 +103,25 @@ fn parse_report(row: LineRow, updated_at: DateTime<Utc>) -> LineReport {
 
 /// Parses `24 minutos.` and `En la parada.`; `Sin estimacin.` (sic) is no estimate.
 fn parse_minutes(text: &str) -> Option<u16> {
-    let folded_text = fold_text(text);
-    if folded_text == "EN LA PARADA" {
+    if fold_text(text) == "EN LA PARADA" {
         return Some(0);
     }
     // Parsed from the original text, because folding removes a minus sign.
-    let minutes = text
-        .to_lowercase()
+    text.to_lowercase()
         .split_once("min")
         .and_then(|(number, _)| number.trim().parse().ok())
-        .filter(|minutes| *minutes <= MAX_MINUTES);
-    if minutes.is_none() && !folded_text.is_empty() && !folded_text.starts_with("SIN ESTIMACI") {
+        .filter(|minutes| *minutes <= MAX_MINUTES)
+}
+
+/// Logs a text that is neither a time nor the absence of one.
+fn is_unknown_estimate(text: &str) -> bool {
+    let folded_text = fold_text(text);
+    let is_absent = folded_text.is_empty() || folded_text.starts_with("SIN ESTIMACI");
+    let is_unknown = !is_absent && parse_minutes(text).is_none();
+    if is_unknown {
         tracing::warn!("unknown bus estimate text {:.60}", format!("{text:?}"));
     }
-    minutes
+    is_unknown
 }
 
 #[cfg(test)]

@@ -12,6 +12,9 @@ use super::{UpstreamError, run_with_timeout};
 use crate::clock::SharedClock;
 use crate::error::ApiError;
 
+/// The source was not asked, so a retry adds no load to it.
+const QUEUE_TIMEOUT_TTL: TimeDelta = TimeDelta::seconds(1);
+
 /// An upstream resource and the responses derived from it.
 pub trait Source: Send + Sync + 'static {
     type Data: Send + Sync;
@@ -56,6 +59,7 @@ pub struct SourceStatus {
 
 struct Entry<S: Source> {
     checked_at: DateTime<Utc>,
+    ttl: TimeDelta,
     is_failure: bool,
     /// `None` until the first success, as is `output`.
     snapshot: Option<Snapshot<S::Data>>,
@@ -65,12 +69,7 @@ struct Entry<S: Source> {
 impl<S: Source> Entry<S> {
     /// An entry from the future has expired, so a clock correction cannot extend its life.
     fn is_current(&self, now: DateTime<Utc>) -> bool {
-        let ttl = if self.is_failure {
-            S::FAILURE_TTL
-        } else {
-            S::TTL
-        };
-        (TimeDelta::zero()..ttl).contains(&(now - self.checked_at))
+        (TimeDelta::zero()..self.ttl).contains(&(now - self.checked_at))
     }
 
     fn get_output(&self) -> Result<Arc<S::Output>, ApiError> {
@@ -164,6 +163,11 @@ impl<S: Source> UpstreamCache<S> {
 
         let checked_at = self.clock.now();
         let is_failure = result.is_err();
+        let ttl = match result {
+            Ok(_) => S::TTL,
+            Err(UpstreamError::QueueTimeout) => QUEUE_TIMEOUT_TTL,
+            Err(_) => S::FAILURE_TTL,
+        };
         let snapshot = match result {
             Ok(data) => Some(Snapshot {
                 data: Arc::new(data),
@@ -188,6 +192,7 @@ impl<S: Source> UpstreamCache<S> {
             .transpose()?;
         let entry = Arc::new(Entry {
             checked_at,
+            ttl,
             is_failure,
             snapshot,
             output: output.map(Arc::new),

@@ -7,8 +7,8 @@ use serde::Deserialize;
 use serde::de::DeserializeOwned;
 use serde_json::Value;
 
-use super::UpstreamError;
 use super::client::UpstreamClient;
+use super::{UpstreamError, append_path};
 
 #[derive(Clone)]
 pub struct CityApi {
@@ -27,8 +27,7 @@ impl CityApi {
         path: &str,
         query: &[(&str, &str)],
     ) -> Result<T, UpstreamError> {
-        let mut url = self.base_url.clone();
-        url.set_path(&format!("{}{path}", self.base_url.path()));
+        let mut url = append_path(&self.base_url, path);
         url.query_pairs_mut()
             .append_pair("srsname", "wgs84")
             .extend_pairs(query);

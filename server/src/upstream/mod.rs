@@ -12,6 +12,7 @@ pub mod tram;
 use std::time::Duration;
 
 pub use error::UpstreamError;
+use reqwest::Url;
 use serde::de::DeserializeOwned;
 use serde_json::Value;
 
@@ -22,6 +23,13 @@ pub async fn run_with_timeout<T>(
     tokio::time::timeout(timeout, fetch)
         .await
         .unwrap_or(Err(UpstreamError::Timeout(timeout)))
+}
+
+/// `base_url` ends in a slash. Unlike `Url::join`, this keeps its query, which can hold an API key.
+fn append_path(base_url: &Url, path: &str) -> Url {
+    let mut url = base_url.clone();
+    url.set_path(&format!("{}{path}", base_url.path()));
+    url
 }
 
 /// Skips malformed rows, so that one of them does not fail the list.

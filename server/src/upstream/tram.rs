@@ -16,8 +16,11 @@ const MAX_AGE: TimeDelta = TimeDelta::minutes(3);
 const VALID_MINUTES: std::ops::RangeInclusive<i64> = 0..=180;
 /// The city lists two. The bound limits the cost of matching arrivals to vehicles.
 const MAX_ARRIVALS_PER_PLATFORM: usize = 6;
-/// Folded fragments of the two messages that every platform always displays.
-const PERMANENT_MESSAGES: [&str; 2] = ["TELEFONO ATENCION AL CLIENTE", "NIVEL DE OCUPACION"];
+/// Folded prefixes of the two messages that every platform always displays.
+const PERMANENT_MESSAGES: [&str; 2] = [
+    "WWW TRANVIASDEZARAGOZA ES",
+    "PUEDE CONSULTAR EL NIVEL DE OCUPACION",
+];
 
 /// What one platform displays.
 pub struct PlatformReport {
@@ -64,11 +67,11 @@ pub async fn fetch_platform_reports(
     Ok(rows
         .into_iter()
         .filter(|(updated_at, _)| check_freshness([*updated_at], now, MAX_AGE).is_ok())
-        .map(|(updated_at, row)| {
-            (
+        .filter_map(|(updated_at, row)| {
+            Some((
                 normalize_platform_id(&row.id),
-                parse_report(row, updated_at),
-            )
+                parse_report(row, updated_at)?,
+            ))
         })
         .collect())
 }
@@ -78,7 +81,8 @@ pub fn normalize_platform_id(id: &str) -> String {
     id.trim().trim_start_matches('0').to_owned()
 }
 
-fn parse_report(row: PlatformRow, updated_at: DateTime<Utc>) -> PlatformReport {
+/// `None` when the row lists arrivals and none of them is valid.
+fn parse_report(row: PlatformRow, updated_at: DateTime<Utc>) -> Option<PlatformReport> {
     let mut arrivals: Vec<_> = row
         .destinos
         .iter()
@@ -86,6 +90,9 @@ fn parse_report(row: PlatformRow, updated_at: DateTime<Utc>) -> PlatformReport {
         .filter(|arrival| VALID_MINUTES.contains(&arrival.minutos))
         .map(|arrival| parse_arrival(arrival, updated_at))
         .collect();
+    if arrivals.is_empty() && row.destinos.is_some_and(|rows| !rows.is_empty()) {
+        return None;
+    }
     arrivals.sort_by_key(|arrival| arrival.eta);
     arrivals.truncate(MAX_ARRIVALS_PER_PLATFORM);
     let notices = row
@@ -93,10 +100,10 @@ fn parse_report(row: PlatformRow, updated_at: DateTime<Utc>) -> PlatformReport {
         .iter()
         .flatten()
         .filter_map(|message| parse_notice(message));
-    PlatformReport {
+    Some(PlatformReport {
         arrivals,
         notices: notices.collect(),
-    }
+    })
 }
 
 /// A double unit has the suffix ` - Tranvia doble` in its destination.
@@ -118,7 +125,7 @@ fn parse_notice(message: &str) -> Option<String> {
     let folded_text = fold_text(message);
     let is_permanent = PERMANENT_MESSAGES
         .iter()
-        .any(|fragment| folded_text.contains(fragment));
+        .any(|prefix| folded_text.starts_with(prefix));
     // The displays separate messages with a leading full stop.
     (!is_permanent && !folded_text.is_empty())
         .then(|| collapse_whitespace(message.trim().trim_start_matches('.')))

@@ -45,11 +45,11 @@ impl QueueEntry {
         Self(u64::from(priority_m.to_bits()) << 32 | u64::from(junction))
     }
 
-    fn priority_m(self) -> f32 {
+    fn get_priority_m(self) -> f32 {
         f32::from_bits((self.0 >> 32) as u32)
     }
 
-    fn junction(self) -> u32 {
+    fn get_junction(self) -> u32 {
         self.0 as u32
     }
 }
@@ -100,9 +100,11 @@ impl<'a> Search<'a> {
             // By the triangle inequality, a path to `target` through a queued junction is at least
             // as long as that junction's priority minus `target_heuristic_m`.
             match self.state.queue.peek() {
-                Some(&Reverse(entry)) if entry.priority_m() < shortest_m + target_heuristic_m => {
+                Some(&Reverse(entry))
+                    if entry.get_priority_m() < shortest_m + target_heuristic_m =>
+                {
                     self.state.queue.pop();
-                    self.settle_junction(entry.junction());
+                    self.settle_junction(entry.get_junction());
                 }
                 _ => return shortest_m,
             }

@@ -131,11 +131,49 @@ async fn every_page_is_read() {
 }
 
 #[tokio::test]
-async fn gbfs_is_not_requested_while_the_city_answers() {
+async fn gbfs_is_not_requested_again_while_the_city_lists_every_station() {
     let app = TestApp::start_without_network().await;
     app.mock_city_stations(&BikeFeeds::new(2, &app.clock)).await;
-    app.get_json(URI).await;
-    assert_eq!(app.count_upstream_requests(GBFS_STATUS_PATH).await, 0);
+    app.mock_gbfs_stations(&BikeFeeds::new(2, &app.clock)).await;
+    for _ in 0..2 {
+        assert_eq!(get_stations(&app).await[0]["bikes"], 5);
+        app.clock.advance_seconds(30);
+    }
+    assert_eq!(app.count_upstream_requests(GBFS_STATUS_PATH).await, 1);
+}
+
+#[tokio::test]
+async fn truncated_first_list_falls_back_to_gbfs() {
+    let app = TestApp::start_without_network().await;
+    app.mock_city_stations(&BikeFeeds::new(4, &app.clock)).await;
+    app.mock_gbfs_stations(&BikeFeeds::new(10, &app.clock))
+        .await;
+    assert_eq!(get_stations(&app).await.len(), 10);
+}
+
+#[tokio::test]
+async fn list_of_mostly_frozen_or_inactive_stations_falls_back_to_gbfs() {
+    for (field, value) in [
+        ("lastUpdated", "2027-01-12T08:00:00"),
+        ("estado", "UNKNOWN"),
+    ] {
+        let app = start_with_truncated_list(60).await;
+        let mut feeds = BikeFeeds::new(10, &app.clock);
+        for index in 1..10 {
+            feeds.city["result"][index][field] = value.into();
+        }
+        app.mock_city_stations(&feeds).await;
+        app.mock_gbfs_stations(&feeds).await;
+        assert_eq!(get_stations(&app).await[9]["bikes"], 7);
+    }
+}
+
+#[tokio::test]
+async fn list_is_limited_to_2000_stations() {
+    let app = TestApp::start_without_network().await;
+    app.mock_city_stations(&BikeFeeds::new(2001, &app.clock))
+        .await;
+    assert_eq!(get_stations(&app).await.len(), 2000);
 }
 
 #[tokio::test]

@@ -163,3 +163,21 @@ async fn unknown_pole_causes_no_upstream_request() {
         .assert_error(404, "unknown_id");
     assert_eq!(app.count_pole_requests("12").await, 0);
 }
+
+#[tokio::test]
+async fn unknown_time_format_is_a_failure_and_not_an_empty_list() {
+    let app = TestApp::start().await;
+    app.mock_pole("11", &[["21", "SIGLO XXI,", "5'", "12:40"]])
+        .await;
+    let response = app.get("/bus/estimates?poleId=11").await;
+    response.assert_error(502, "source_unavailable");
+}
+
+#[tokio::test]
+async fn destination_off_the_route_is_named_after_its_pole() {
+    let app = TestApp::start().await;
+    assert_eq!(
+        resolve_row(&app, "10", "99", "Miguel ngel,").await[2],
+        "Miguel Ángel"
+    );
+}

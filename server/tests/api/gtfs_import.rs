@@ -33,6 +33,11 @@ fn accepts_other_line_ends_and_blank_lines() {
 }
 
 #[test]
+fn accepts_decomposed_accents() {
+    assert_same_network(GtfsBuilder::new().edit_all_files(|text| text.replace('í', "i\u{301}")));
+}
+
+#[test]
 fn accepts_reordered_columns() {
     let reverse_fields = |line: &str| line.rsplit(',').collect::<Vec<_>>().join(",") + "\n";
     assert_same_network(
@@ -120,6 +125,36 @@ fn rejects_an_invalid_time() {
         &gtfs.build(),
         "stop_times.txt: row 2: invalid time \"noon\"",
     );
+}
+
+#[test]
+fn rejects_values_that_a_spreadsheet_has_reformatted() {
+    for (file_name, value, replacement, expected_cause) in [
+        ("stops.txt", "41.6464", "\"41,6464\"", "invalid latitude"),
+        (
+            "trips.txt",
+            ",1,tram",
+            ",1.0,tram",
+            "direction_id must be 0 or 1",
+        ),
+        (
+            "calendar.txt",
+            "daily,1",
+            "daily,TRUE",
+            "a weekday must be 0 or 1",
+        ),
+    ] {
+        let gtfs = GtfsBuilder::new().edit_file(file_name, |text| text.replace(value, replacement));
+        assert_rejected(&gtfs.build(), expected_cause);
+    }
+}
+
+#[test]
+fn rejects_an_unknown_exception_type() {
+    let gtfs = GtfsBuilder::new().edit_file("calendar_dates.txt", |_| {
+        "service_id,date,exception_type\ndaily,20270115,2.0".into()
+    });
+    assert_rejected(&gtfs.build(), "exception_type must be 1 or 2");
 }
 
 #[test]

@@ -68,6 +68,17 @@ async fn invalid_download_leaves_the_network_in_service() {
 }
 
 #[tokio::test]
+async fn partial_download_replaces_neither_the_network_nor_the_stored_file() {
+    let app = TestApp::start().await;
+    let expected = app.get_json("/static/network").await;
+    let gtfs = GtfsBuilder::new().edit_file("routes.txt", |text| text.replacen(",704,", ",2,", 3));
+    let error = app.import_gtfs(gtfs.build()).await.unwrap_err();
+    assert!(error.to_string().contains("1 bus lines"), "{error}");
+    let app = app.restart(&[]).await;
+    assert_eq!(app.get_json("/static/network").await, expected);
+}
+
+#[tokio::test]
 async fn restart_during_an_outage_serves_the_last_valid_network() {
     let app = TestApp::start().await;
     let expected = app.get_json("/static/network").await;

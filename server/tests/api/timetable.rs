@@ -218,3 +218,14 @@ async fn tram_direction_follows_the_stops_of_the_trip() {
         ["2027-01-15T23:04:00Z", "2027-01-15T04:00:00Z"]
     );
 }
+
+#[tokio::test]
+async fn short_working_is_not_the_last_departure() {
+    let gtfs = GtfsBuilder::new()
+        .set_schedule("daily", "22:00")
+        .add_trip("unused", 0, "Cementerio", &["p4", "p1", "p2"])
+        .set_schedule("daily", "23:00")
+        .add_trip("unused", 0, "Cementerio", &["p4", "p1"]);
+    let day = get_day(&TestApp::start_with_gtfs(gtfs).await, "2027-01-15").await;
+    assert_eq!(day["lastDeparture"], "2027-01-15T21:00:00Z");
+}

@@ -228,3 +228,13 @@ async fn overview_skips_a_tram_that_has_departed() {
         .set_arrivals("1401", &[(SOUTH, 0), (SOUTH, 5)]);
     assert_eq!(describe_arrivals(feed, "", "stopId").await, ["07:03 1401"]);
 }
+
+#[tokio::test]
+async fn notice_that_names_the_phone_line_is_kept() {
+    let notice = "HUELGA. INFORMACION EN EL TELEFONO ATENCION AL CLIENTE";
+    let app = TestApp::start().await;
+    let feed = TramFeedBuilder::new().set_field("1301", "mensajes", [notice].into());
+    app.mock_tram_feed(feed).await;
+    let body = app.get_json("/tram/arrivals?stopId=1301").await;
+    assert_eq!(body["notices"][0], notice);
+}

@@ -11,6 +11,15 @@ async fn list_projected_minutes(
     origin_minutes: &[i64],
     stop_id: &str,
 ) -> Vec<u32> {
+    list_projected_minutes_to("MAGO DE OZ", last_departure, origin_minutes, stop_id).await
+}
+
+async fn list_projected_minutes_to(
+    destination: &str,
+    last_departure: &str,
+    origin_minutes: &[i64],
+    stop_id: &str,
+) -> Vec<u32> {
     let gtfs = GtfsBuilder::new()
         .edit_file("trips.txt", |text| {
             text.replace("tram,daily,1,", "tram,undefined,1,")
@@ -22,7 +31,7 @@ async fn list_projected_minutes(
     let app = TestApp::start_with_gtfs(gtfs).await;
     let arrivals: Vec<_> = origin_minutes
         .iter()
-        .map(|minutes| ("MAGO DE OZ", *minutes))
+        .map(|minutes| (destination, *minutes))
         .collect();
     app.mock_tram_feed(TramFeedBuilder::new().set_arrivals("101", &arrivals))
         .await;
@@ -75,4 +84,10 @@ async fn single_or_bunched_trams_give_no_headway() {
                 .is_empty()
         );
     }
+}
+
+#[tokio::test]
+async fn no_tram_continues_beyond_the_destination_of_all_the_known_ones() {
+    let minutes = list_projected_minutes_to("LA CHIMENEA", "23:00", &[2, 9], "1301").await;
+    assert!(minutes.is_empty(), "{minutes:?}");
 }

@@ -1,3 +1,5 @@
+use serde_json::json;
+
 use crate::support::{TRAM_LIST_PATH, TestApp, TramFeedBuilder};
 
 const URI: &str = "/tram/arrivals?stopId=1301";
@@ -12,6 +14,26 @@ async fn truncated_list_without_arrivals_is_a_failure() {
     app.mock_tram_feed(TramFeedBuilder::new().truncate_rows(2))
         .await;
     app.get(URI).await.assert_error(502, "source_unavailable");
+}
+
+#[tokio::test]
+async fn direction_without_valid_rows_is_a_failure() {
+    for (field, value) in [
+        ("lastUpdated", json!("2027-01-15T07:50:00")),
+        (
+            "destinos",
+            json!([{"destino": "AVENIDA ACADEMIA", "minutos": -1}]),
+        ),
+    ] {
+        let app = TestApp::start().await;
+        let feed = ["502", "1002", "1302"]
+            .iter()
+            .fold(build_valid_feed(), |feed, id| {
+                feed.set_field(id, field, value.clone())
+            });
+        app.mock_tram_feed(feed).await;
+        app.get(URI).await.assert_error(502, "source_unavailable");
+    }
 }
 
 #[tokio::test]

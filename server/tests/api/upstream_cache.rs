@@ -14,6 +14,7 @@ use crate::support::TestClock;
 enum Outcome {
     Success,
     Failure,
+    QueueTimeout,
     Hang,
 }
 
@@ -36,6 +37,7 @@ impl Source for StubSource {
         match self.outcome {
             Outcome::Success => Ok(()),
             Outcome::Failure => Err(UpstreamError::InvalidData("stub failure".into())),
+            Outcome::QueueTimeout => Err(UpstreamError::QueueTimeout),
             Outcome::Hang => std::future::pending().await,
         }
     }
@@ -122,4 +124,9 @@ async fn hanging_fetch_fails_at_the_deadline() {
         cache.get().await,
         Err(ApiError::SourceUnavailable("stub"))
     ));
+}
+
+#[tokio::test]
+async fn queue_timeout_is_retried_after_one_second() {
+    assert_eq!(count_fetches(Outcome::QueueTimeout, 1).await, 2);
 }

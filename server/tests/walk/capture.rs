@@ -56,7 +56,10 @@ fn estimate_walk_from_samples(origin: Point, destination: Point) -> f64 {
         .iter()
         .map(|sample| {
             let (lat, lon) = (sample.lat, sample.lon);
-            (origin.distance_m(Point { lat, lon }), sample.distance_m)
+            (
+                origin.measure_distance_m(Point { lat, lon }),
+                sample.distance_m,
+            )
         })
         .min_by(|first, second| first.0.total_cmp(&second.0))
         .unwrap();

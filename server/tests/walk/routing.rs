@@ -27,7 +27,7 @@ const fn create_point(lat: f64, lon: f64) -> Point {
 fn assert_walk_follows(waypoints: &[Point]) {
     let (origin, destination) = (waypoints[0], waypoints[waypoints.len() - 1]);
     let legs = waypoints.windows(2);
-    let expected_m: f64 = legs.map(|leg| leg[0].distance_m(leg[1])).sum();
+    let expected_m: f64 = legs.map(|leg| leg[0].measure_distance_m(leg[1])).sum();
 
     let actual_m = GRAPH.compute_walk(origin, destination).unwrap().distance_m;
 
@@ -39,7 +39,7 @@ fn assert_walk_follows(waypoints: &[Point]) {
 
 #[test]
 fn one_degree_of_latitude_measures_111_km() {
-    let distance_m = create_point(41.0, -0.88).distance_m(create_point(42.0, -0.88));
+    let distance_m = create_point(41.0, -0.88).measure_distance_m(create_point(42.0, -0.88));
 
     assert_eq!(distance_m.round(), 111_195.0);
 }

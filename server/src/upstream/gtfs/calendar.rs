@@ -2,12 +2,12 @@
 
 use std::collections::{BTreeSet, HashMap};
 
-use anyhow::{Context, ensure};
+use anyhow::{Context, bail, ensure};
 use chrono::{Datelike, Days, NaiveDate};
 
 use super::Service;
 use super::table::Column::Required;
-use super::table::{Archive, IndexedRows, MEGABYTE, Table};
+use super::table::{Archive, IndexedRows, MEGABYTE, Table, parse_flag};
 
 /// Limits the expansion of an open-ended date range. Each weekly import moves the horizon.
 const MAX_DAYS_AHEAD: Days = Days::new(366);
@@ -55,12 +55,16 @@ pub fn read_services(
     let mut services: HashMap<String, Service> = HashMap::new();
     if has_calendar {
         archive.read_table(&CALENDAR, |[id, start, end, weekday_flags @ ..]| {
+            let weekday_flags: Vec<_> = weekday_flags
+                .iter()
+                .map(|flag| parse_flag("a weekday", flag))
+                .collect::<Result<_, _>>()?;
             let end = parse_date(end)?.min(import_date + MAX_DAYS_AHEAD);
             let start = parse_date(start)?.max(end - MAX_RANGE_DAYS);
             let dates: BTreeSet<_> = start
                 .iter_days()
                 .take_while(|date| *date <= end)
-                .filter(|date| weekday_flags[date.weekday().num_days_from_monday() as usize] == "1")
+                .filter(|date| weekday_flags[date.weekday().num_days_from_monday() as usize])
                 .collect();
             services.entry(id.to_owned()).or_default().dates = dates;
             Ok(())
@@ -70,11 +74,15 @@ pub fn read_services(
         archive.read_table(&CALENDAR_DATES, |[id, date, exception_type]| {
             let date = parse_date(date)?;
             let service = services.entry(id.to_owned()).or_default();
-            if exception_type == "2" {
-                service.dates.remove(&date);
-                service.cancelled_dates.push(date);
-            } else {
-                service.dates.insert(date);
+            match exception_type {
+                "1" => {
+                    service.dates.insert(date);
+                }
+                "2" => {
+                    service.dates.remove(&date);
+                    service.cancelled_dates.push(date);
+                }
+                _ => bail!("exception_type must be 1 or 2, not {exception_type:?}"),
             }
             Ok(())
         })?;

@@ -7,10 +7,10 @@ use chrono::NaiveDate;
 
 use super::calendar::read_services;
 use super::table::Column::{Optional, Required};
-use super::table::{Archive, IndexedRows, MEGABYTE, Table, parse_field};
+use super::table::{Archive, IndexedRows, MEGABYTE, Table, parse_field, parse_flag};
 use super::{Feed, Route, RouteType, Service, Stop, StopTime, Trip};
 use crate::geography::{Point, is_inside_city};
-use crate::text::collapse_whitespace;
+use crate::text::normalize_text;
 
 const STOPS: Table<5> = Table {
     file_name: "stops.txt",
@@ -82,6 +82,14 @@ pub fn parse_feed(content: &[u8], import_date: NaiveDate) -> anyhow::Result<Feed
     let routes = read_routes(&mut archive)?;
     let services = read_services(&mut archive, import_date)?;
     let trips = read_trips(&mut archive, &routes, &services)?;
+    let undated_count = trips
+        .rows
+        .iter()
+        .filter(|trip| trip.service_index.is_none())
+        .count();
+    if undated_count > 0 {
+        tracing::warn!("trips.txt: the calendar lacks the service_id of {undated_count} trips");
+    }
     Ok(Feed {
         shapes: read_shapes(&mut archive)?,
         stop_times: read_stop_times(&mut archive, &trips, &stops)?,
@@ -95,14 +103,14 @@ pub fn parse_feed(content: &[u8], import_date: NaiveDate) -> anyhow::Result<Feed
 fn read_stops(archive: &mut Archive) -> anyhow::Result<IndexedRows<Stop>> {
     let mut stops = IndexedRows::new();
     archive.read_table(&STOPS, |[id, code, name, lat, lon]| {
-        if let Some(position) = parse_position(lat, lon) {
+        if let Some(position) = parse_position(lat, lon)? {
             let number = code.trim_start_matches(char::is_alphabetic).parse().ok();
             stops.insert(
                 id,
                 Stop {
                     id: id.to_owned(),
                     number,
-                    name: collapse_whitespace(name),
+                    name: normalize_text(name),
                     position,
                 },
             );
@@ -151,7 +159,9 @@ fn read_trips(
                     Trip {
                         route_index,
                         service_index: service_index.transpose().context("too many services")?,
-                        direction: u8::from(direction_id == "1"),
+                        direction: u8::from(
+                            !direction_id.is_empty() && parse_flag("direction_id", direction_id)?,
+                        ),
                         headsign: headsign.into(),
                         shape_id: shape_id.into(),
                     },
@@ -172,6 +182,7 @@ fn read_stop_times(
     // The rows of a trip are normally consecutive, so its id is looked up once.
     let mut current_trip_id = String::new();
     let mut current_trip_index = None;
+    let mut omitted_count = 0;
     archive.read_table(
         &STOP_TIMES,
         |[trip_id, stop_id, sequence, departure, arrival]| {
@@ -193,10 +204,17 @@ fn read_stop_times(
                     stop_index: stop_index.try_into()?,
                     departure_s: (!time.is_empty()).then(|| parse_time(time)).transpose()?,
                 });
+            } else {
+                omitted_count += 1;
             }
             Ok(())
         },
     )?;
+    if omitted_count > 0 {
+        tracing::warn!(
+            "stop_times.txt: {omitted_count} rows have an unknown or omitted trip or stop"
+        );
+    }
     stop_times.sort_unstable_by_key(|stop_time| (stop_time.trip_index, stop_time.sequence));
     Ok(stop_times)
 }
@@ -206,7 +224,7 @@ fn read_shapes(archive: &mut Archive) -> anyhow::Result<HashMap<String, Vec<Poin
     if archive.contains_file(SHAPES.file_name) {
         archive.read_table(&SHAPES, |[id, sequence, lat, lon]| {
             let sequence = parse_field("shape_pt_sequence", sequence)?;
-            if let Some(point) = parse_position(lat, lon) {
+            if let Some(point) = parse_position(lat, lon)? {
                 shapes
                     .entry(id.to_owned())
                     .or_default()
@@ -222,12 +240,16 @@ fn read_shapes(archive: &mut Archive) -> anyhow::Result<HashMap<String, Vec<Poin
     Ok(ordered_shapes.collect())
 }
 
-fn parse_position(lat: &str, lon: &str) -> Option<Point> {
+/// `None` outside the city, and for the kinds of stop that need no position.
+fn parse_position(lat: &str, lon: &str) -> anyhow::Result<Option<Point>> {
+    if lat.is_empty() && lon.is_empty() {
+        return Ok(None);
+    }
     let point = Point {
-        lat: lat.parse().ok()?,
-        lon: lon.parse().ok()?,
+        lat: parse_field("latitude", lat)?,
+        lon: parse_field("longitude", lon)?,
     };
-    is_inside_city(point).then_some(point)
+    Ok(is_inside_city(point).then_some(point))
 }
 
 fn parse_color(text: &str) -> Option<String> {

@@ -159,3 +159,11 @@ pub fn parse_field<T: FromStr>(column_name: &str, text: &str) -> anyhow::Result<
     text.parse()
         .map_err(|_| anyhow!("invalid {column_name} {text:?}"))
 }
+
+pub fn parse_flag(column_name: &str, text: &str) -> anyhow::Result<bool> {
+    ensure!(
+        matches!(text, "0" | "1"),
+        "{column_name} must be 0 or 1, not {text:?}"
+    );
+    Ok(text == "1")
+}
