@@ -5,8 +5,21 @@ import { synchronizeClock } from '@/stores/clockStore';
 import type { paths } from '@/types/api';
 import { SECOND_MS } from '@/utils/duration';
 
+import { matchesShape, RESPONSE_SHAPES, type Shape } from './responseShapes';
+
 /** The server answers within 7 s even when the city does not. */
 const DEFAULT_TIMEOUT_MS = 8 * SECOND_MS;
+
+const BODY_SHAPES: Record<string, Shape> = {
+  'GET /static/network': RESPONSE_SHAPES.Network,
+  'GET /tram/arrivals': RESPONSE_SHAPES.TramArrivals,
+  'GET /bus/estimates': RESPONSE_SHAPES.BusEstimates,
+  'GET /bike/stations': RESPONSE_SHAPES.BikeStations,
+  'GET /timetable': RESPONSE_SHAPES.Timetable,
+  'GET /walk': RESPONSE_SHAPES.Walk,
+  'GET /feedback': RESPONSE_SHAPES.FeedbackMessages,
+  'POST /feedback': RESPONSE_SHAPES.FeedbackMessage,
+};
 
 export type ApiClient = Client<paths>;
 
@@ -29,10 +42,28 @@ export class ApiError extends Error {
 
 /** The server's clock, from the `Date` header and the time that a proxy has cached the response. */
 function getServerTimeMs({ headers }: Response): number | null {
-  // A captive portal answers with HTML and a clock of its own.
-  if (!headers.get('Content-Type')?.includes('application/json')) return null;
   const timeMs = Date.parse(headers.get('Date') ?? '') + Number(headers.get('Age')) * SECOND_MS;
   return Number.isNaN(timeMs) ? null : timeMs;
+}
+
+async function hasBodyShape(response: Response, shape: Shape): Promise<boolean> {
+  const body: unknown = await response
+    .clone()
+    .json()
+    .catch(() => null);
+  return matchesShape(body, shape);
+}
+
+/** A captive portal answers any request with a body and a clock of its own. Neither may be used. */
+async function verifyResponse(operation: string, response: Response): Promise<void> {
+  const shape = response.ok ? BODY_SHAPES[operation] : RESPONSE_SHAPES.ErrorResponse;
+  if (!shape) return;
+  if (await hasBodyShape(response, shape)) {
+    const serverTimeMs = getServerTimeMs(response);
+    if (serverTimeMs !== null) synchronizeClock(serverTimeMs);
+  } else if (response.ok) {
+    throw new Error(`Response body of ${operation} does not have the expected shape`);
+  }
 }
 
 export function createApiClient({
@@ -53,10 +84,8 @@ export function createApiClient({
       }),
   });
   client.use({
-    onResponse({ response }) {
-      const serverTimeMs = getServerTimeMs(response);
-      if (serverTimeMs !== null) synchronizeClock(serverTimeMs);
-    },
+    onResponse: ({ request, schemaPath, response }) =>
+      verifyResponse(`${request.method} ${schemaPath}`, response),
   });
   return client;
 }

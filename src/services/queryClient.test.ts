@@ -17,13 +17,13 @@ beforeEach(() => jest.useFakeTimers());
 
 test('keeps the newest queries of a kind, and those of other kinds', async () => {
   const queryClient = createQueryClient();
-  await fetchStoredQuery(queryClient, ['network'], 1);
-  for (const index of [1, 2, 3]) await fetchStoredQuery(queryClient, ['walk', index], 2);
-  expect(await getRestoredData()).toEqual(['network', 'walk/2', 'walk/3']);
+  await fetchStoredQuery(queryClient, ['list'], 1);
+  for (const index of [1, 2, 3]) await fetchStoredQuery(queryClient, ['item', index], 2);
+  expect(await getRestoredData()).toEqual(['list', 'item/2', 'item/3']);
 });
 
 test('a damaged entry does not prevent restoring the others', async () => {
   await AsyncStorage.setItem('cierzo.cache-["walk"]', '{"queryKey":');
-  await fetchStoredQuery(createQueryClient(), ['network'], 1);
-  expect(await getRestoredData()).toEqual(['network']);
+  await fetchStoredQuery(createQueryClient(), ['list'], 1);
+  expect(await getRestoredData()).toEqual(['list']);
 });

@@ -1,10 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
-import { experimental_createQueryPersister } from '@tanstack/react-query-persist-client';
+import { experimental_createQueryPersister, type PersistedQuery } from '@tanstack/react-query-persist-client';
+
+import { matchesShape, RESPONSE_SHAPES, type Shape } from './responseShapes';
 
 const KEY_PREFIX = 'cierzo.cache';
 /** Increment when a cached response changes shape. The cache holds nothing that the rider created. */
 const CACHE_VERSION = '1';
+
+/** By the first element of the query key. */
+const STORED_SHAPES: Record<string, Shape> = {
+  network: RESPONSE_SHAPES.Network,
+  tramArrivals: RESPONSE_SHAPES.TramArrivals,
+  busEstimates: RESPONSE_SHAPES.BusEstimates,
+  bikeStations: RESPONSE_SHAPES.BikeStations,
+  timetable: RESPONSE_SHAPES.Timetable,
+  walk: RESPONSE_SHAPES.Walk.samples,
+};
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -15,11 +27,22 @@ declare module '@tanstack/react-query' {
   }
 }
 
+/** Throws for a damaged entry, which the persister then removes. */
+function parseStoredQuery(json: string): PersistedQuery {
+  const query: PersistedQuery = JSON.parse(json);
+  const shape = STORED_SHAPES[String(query.queryKey[0])];
+  if (shape && !matchesShape(query.state.data, shape)) {
+    throw new Error(`Stored data of query ${query.queryHash} does not have the expected shape`);
+  }
+  return query;
+}
+
 /** One storage key per query, so a refresh of the arrivals does not rewrite the network. */
 const persister = experimental_createQueryPersister({
   prefix: KEY_PREFIX,
   buster: CACHE_VERSION,
   maxAge: Infinity,
+  deserialize: parseStoredQuery,
   storage: {
     getItem: (key) => AsyncStorage.getItem(key),
     setItem: (key, value) => AsyncStorage.setItem(key, value),
