@@ -1,5 +1,5 @@
 import { useServices } from '@/providers/ServicesContext';
-import { getResponseData } from '@/services/apiClient';
+import { createBikeStationsQuery } from '@/services/feedQueries';
 import type { BikeStations } from '@/types/models';
 import { MINUTE_MS } from '@/utils/duration';
 
@@ -7,10 +7,5 @@ import { useFeed, type Feed } from './useFeed';
 
 export function useBikeStations(): Feed<BikeStations> {
   const { api } = useServices();
-  return useFeed({
-    queryKey: ['bikeStations'],
-    queryFn: async () => getResponseData(await api.GET('/bike/stations')),
-    intervalMs: MINUTE_MS,
-    maxStoredCount: 1,
-  });
+  return useFeed({ ...createBikeStationsQuery(api), intervalMs: MINUTE_MS });
 }

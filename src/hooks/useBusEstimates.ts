@@ -1,5 +1,5 @@
 import { useServices } from '@/providers/ServicesContext';
-import { getResponseData } from '@/services/apiClient';
+import { createBusEstimatesQuery } from '@/services/feedQueries';
 import type { BusEstimates } from '@/types/models';
 import { SECOND_MS } from '@/utils/duration';
 
@@ -8,10 +8,5 @@ import { useFeed, type Feed } from './useFeed';
 /** The next two buses of every line at `poleId`. */
 export function useBusEstimates(poleId: string): Feed<BusEstimates> {
   const { api } = useServices();
-  return useFeed({
-    queryKey: ['busEstimates', poleId],
-    queryFn: async () => getResponseData(await api.GET('/bus/estimates', { params: { query: { poleId } } })),
-    intervalMs: 30 * SECOND_MS,
-    maxStoredCount: 12,
-  });
+  return useFeed({ ...createBusEstimatesQuery(api, poleId), intervalMs: 30 * SECOND_MS });
 }

@@ -1,6 +1,7 @@
-import { useQuery, type QueryKey } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import type { FeedProblem } from '@/domain/freshness';
+import type { FeedQuery } from '@/services/feedQueries';
 import { useDeviceStore } from '@/stores/deviceStore';
 
 import { useIsScreenVisible } from './useIsScreenVisible';
@@ -12,11 +13,8 @@ export interface Feed<Data> {
   refresh: () => Promise<unknown>;
 }
 
-interface FeedOptions<Data> {
-  queryKey: QueryKey;
-  queryFn: () => Promise<Data>;
+interface FeedOptions<Data> extends FeedQuery<Data> {
   intervalMs: number;
-  maxStoredCount: number;
 }
 
 /** Polls while the calling screen is visible, and at once on focus, resume and reconnection. */

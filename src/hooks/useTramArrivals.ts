@@ -1,5 +1,5 @@
 import { useServices } from '@/providers/ServicesContext';
-import { getResponseData } from '@/services/apiClient';
+import { createTramArrivalsQuery } from '@/services/feedQueries';
 import type { TramArrivals } from '@/types/models';
 import { SECOND_MS } from '@/utils/duration';
 
@@ -8,10 +8,5 @@ import { useFeed, type Feed } from './useFeed';
 /** Every coming tram at `stopId`; without it, the next tram per direction at every stop. */
 export function useTramArrivals(stopId?: string): Feed<TramArrivals> {
   const { api } = useServices();
-  return useFeed({
-    queryKey: ['tramArrivals', stopId ?? 'all'],
-    queryFn: async () => getResponseData(await api.GET('/tram/arrivals', { params: { query: { stopId } } })),
-    intervalMs: 30 * SECOND_MS,
-    maxStoredCount: 6,
-  });
+  return useFeed({ ...createTramArrivalsQuery(api, stopId), intervalMs: 30 * SECOND_MS });
 }
