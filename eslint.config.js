@@ -2,7 +2,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const unusedImports = require('eslint-plugin-unused-imports');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+const TEST_FILES = ['**/*.{test,bench}.{ts,tsx}', 'test/**', 'e2e/**'];
 const PRODUCTION_FILES = ['index.ts', 'src/**/*.{ts,tsx}'];
 
 /** Highest first. A directory of src/ may import from its own layer and from the layers below it. */
@@ -63,6 +63,9 @@ module.exports = defineConfig([
     files: PRODUCTION_FILES,
     rules: {
       'no-console': 'error',
+      // The React Compiler silently skips a component with syntax that it does not support.
+      'react-hooks/todo': 'error',
+      'react-hooks/unsupported-syntax': 'error',
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: 'Hermes has no toSorted. Use [...items].sort().' },

@@ -67,7 +67,9 @@ export function mergeMessages(
   serverMessages: readonly FeedbackMessage[],
 ): ThreadMessage[] {
   const messagesById = new Map(messages.map((message) => [message.id, message]));
-  for (const { id, from, body, sentAt } of serverMessages) {
+  for (const { id, from: sender, body, sentAt } of serverMessages) {
+    // Any sender that a newer server adds is not the rider.
+    const from = sender === 'user' ? 'user' : 'team';
     const known = messagesById.get(id);
     const isUnread = known ? known.isUnread : from === 'team';
     messagesById.set(id, { id, from, body, sentAt, status: 'sent', attachment: known?.attachment, isUnread });

@@ -10,7 +10,7 @@ import { useSettingsStore } from './settingsStore';
 import { useShortcutStore } from './shortcutStore';
 import { useWidgetStore } from './widgetStore';
 
-const PERSISTED_STORES = [
+export const PERSISTED_STORES = [
   useClockOffsetStore,
   useDirectionStore,
   useFeedbackDraftStore,

@@ -16,6 +16,11 @@ import { SavedLinesHint } from './SavedLinesHint';
 
 const LINE_KINDS: readonly BusLine['kind'][] = ['day', 'circular', 'night'];
 
+/** A kind from a newer server is listed with the day lines. */
+function getSectionKind({ kind }: BusLine): BusLine['kind'] {
+  return LINE_KINDS.includes(kind) ? kind : 'day';
+}
+
 interface LineRowProps {
   lineId: string;
   /** Undefined for a saved line that has left the network. */
@@ -49,7 +54,7 @@ export function LineList({ network }: LineListProps): ReactElement {
   const savedLines = useSavedLineStore((state) => state.lines);
   const sections = LINE_KINDS.map((kind) => ({
     kind,
-    lines: network.lines.filter((line) => line.kind === kind),
+    lines: network.lines.filter((line) => getSectionKind(line) === kind),
   })).filter(({ lines }) => lines.length > 0);
 
   return (

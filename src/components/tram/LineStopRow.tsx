@@ -44,7 +44,9 @@ export function LineStopRow(props: LineStopRowProps): ReactElement {
     }),
   );
 
-  const otherPlatform = stop.platforms.find(({ name }) => name !== stop.name);
+  const otherPlatform = stop.platforms.find(
+    ({ name, direction }) => name !== stop.name && TRAM_DIRECTIONS.includes(direction),
+  );
   const spokenArrivals = columns.flatMap(({ next }) => {
     if (!next) return [];
     const vehicle = formatSpokenVehicle(t, {
