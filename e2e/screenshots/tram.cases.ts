@@ -45,6 +45,10 @@ defineScreenshots('tram', [
   { name: 'terminus', path: '/tram/101' },
   { name: 'unknown-stop', path: '/tram/9999' },
   { name: 'unknown-link', path: '/metro' },
-  { name: 'line', path: '/tram/line' },
+  {
+    name: 'line',
+    path: '/tram',
+    interact: (page) => page.getByRole('button', { name: /^(Change stop|Cambiar parada)$/ }).click(),
+  },
   { name: 'line-source-error', path: '/tram/line', scenario: 'outage' },
 ]);

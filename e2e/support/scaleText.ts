@@ -15,6 +15,8 @@ export async function scaleText(page: Page, fontScale: number) {
         ...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span, input, textarea'),
       ]
         .filter((element) => !/material/i.test(getComputedStyle(element).fontFamily))
+        // The app turns scaling off for the tab labels.
+        .filter((element) => !element.closest('[role="tablist"]'))
         .map((element) => {
           const { fontSize, lineHeight } = getComputedStyle(element);
           return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };

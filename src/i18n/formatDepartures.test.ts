@@ -20,5 +20,5 @@ test.each([
 });
 
 test('kilometres in Spanish have a decimal comma', () => {
-  expect(formatDistance(getI18n('es').t, 1240)).toBe('1,2 km');
+  expect(formatDistance(getI18n('es').t, 1240)).toBe('1,2\u00a0km');
 });

@@ -12,10 +12,10 @@ function formatKilometers(t: TFunction, distanceMeters: number): string {
   return (distanceMeters / 1000).toFixed(fractionDigits).replace('.', t('common.decimalSeparator'));
 }
 
-/** "200 m" or "1.2 km" */
+/** "200 m" or "1.2 km", with a no-break space. */
 export function formatDistance(t: TFunction, distanceMeters: number): string {
   const meters = roundMeters(distanceMeters);
-  return meters < 1000 ? `${meters} m` : `${formatKilometers(t, meters)} km`;
+  return meters < 1000 ? `${meters}\u00a0m` : `${formatKilometers(t, meters)}\u00a0km`;
 }
 
 /** Full unit words: a screen reader pronounces "min" and "m" inconsistently. */

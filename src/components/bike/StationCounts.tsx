@@ -71,7 +71,7 @@ export function StationCounts({ station, isStale }: StationCountsProps): ReactEl
 
 const styles = StyleSheet.create({
   body: { minHeight: COUNTS_HEIGHT, paddingHorizontal: CARD_PADDING + 2, paddingVertical: 8, gap: 5 },
-  columns: { flexDirection: 'row', gap: 8 },
+  columns: { flexDirection: 'row', gap: 24 },
   column: { flex: 1 },
   unit: { flexDirection: 'row', alignItems: 'center', gap: 5, marginTop: -4 },
   unitText: { flexShrink: 1 },

@@ -86,7 +86,7 @@ export function StationScreen(props: StationScreenProps): ReactElement {
           feed={feed}
         />
       )}
-      <LocationBanner reason={reason} destination={station} onChoose={onSearch} />
+      <LocationBanner mode="bike" reason={reason} destination={station} onChoose={onSearch} />
       {rows.length > 0 && !rows.some((row) => row.station.id === station.id) && (
         <SectionLabel>{hasRiderRows ? t('bike.nearRider') : t('bike.nearStation')}</SectionLabel>
       )}

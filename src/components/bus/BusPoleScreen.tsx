@@ -69,7 +69,7 @@ export function BusPoleScreen({ network, pole, reason, onChangePole }: BusPoleSc
       scrollViewRef={scrollView}
     >
       {renderMainCard()}
-      <LocationBanner reason={reason} destination={pole} onChoose={onChangePole} />
+      <LocationBanner mode="bus" reason={reason} destination={pole} onChoose={onChangePole} />
       <OtherLines key={pole.id} entries={otherEntries} isLoading={isLoading} />
       <PillButtonRow>
         <PillButton

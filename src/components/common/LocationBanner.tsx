@@ -6,18 +6,25 @@ import type { SelectionReason } from '@/domain/selection';
 import { isWithinWalkingRange } from '@/domain/walk';
 import { useLocationStatus } from '@/hooks/useLocationStatus';
 import { useDeviceStore } from '@/stores/deviceStore';
+import type { TransportMode } from '@/types/models';
 
 import { Banner } from './Banner';
 import { PillButton } from './PillButton';
 
 interface LocationBannerProps {
+  mode: TransportMode;
   reason: SelectionReason;
   destination: Coordinates;
   onChoose: () => void;
 }
 
 /** Offers a manual choice when the nearest item is a poor guess: an imprecise or a distant position. */
-export function LocationBanner({ reason, destination, onChoose }: LocationBannerProps): ReactElement | null {
+export function LocationBanner({
+  mode,
+  reason,
+  destination,
+  onChoose,
+}: LocationBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const isApproximate = useLocationStatus() === 'approximate';
   const isFar = useDeviceStore(({ position }) => !!position && !isWithinWalkingRange(position, destination));
@@ -32,7 +39,7 @@ export function LocationBanner({ reason, destination, onChoose }: LocationBanner
       action={
         <PillButton
           label={t('location.chooseShort')}
-          aria-label={t('location.choose.bus')}
+          aria-label={t(`location.choose.${mode}`)}
           onPress={onChoose}
         />
       }

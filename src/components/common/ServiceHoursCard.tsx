@@ -24,7 +24,11 @@ export function ServiceHoursCard({ timetableKey }: ServiceHoursCardProps): React
   const days = useTimetableDays(timetableKey);
   const isNightLine =
     useNetwork().data?.busLines.find(({ id }) => id === timetableKey.lineId)?.kind === 'night';
-  const referenceDate = days.find(({ isExpired }) => isExpired)?.referenceDate;
+  const referenceDate = days
+    .filter(({ isExpired }) => isExpired)
+    .map((day) => day.referenceDate)
+    .sort()
+    .at(-1);
   if (days.length === 0) return null;
 
   return (

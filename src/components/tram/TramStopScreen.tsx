@@ -48,7 +48,7 @@ export function TramStopScreen({ stops, stop, reason, onChangeStop }: TramStopSc
         feed={feed}
         onPickDirection={pickDirection}
       >
-        <LocationBanner reason={reason} destination={platform} onChoose={onChangeStop} />
+        <LocationBanner mode="tram" reason={reason} destination={platform} onChoose={onChangeStop} />
       </TramArrivalCards>
       <PillButtonRow>
         <PinButton stop={stop} name={platform.name} />

@@ -64,7 +64,7 @@ export const es: typeof en = {
   spokenMeters_one: '{{count}} metro',
   spokenMeters_other: '{{count}} metros',
   spokenKilometers: '{{value}} kilómetros',
-  problems: { offline: 'Sin conexión', sourceError: 'Sin datos en tiempo real', updating: 'Actualizando…' },
+  problems: { offline: 'Sin conexión', sourceError: 'Sin tiempo real', updating: 'Actualizando…' },
   problemHints: {
     offline: 'Comprueba tu conexión y vuelve a intentarlo.',
     sourceError: 'Ahora mismo no llegan datos. Prueba de nuevo en un momento.',
