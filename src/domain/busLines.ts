@@ -59,7 +59,7 @@ export function getBoardingPoleIds(direction: BusDirection): string[] {
   return direction.poleIds.slice(0, -1);
 }
 
-export function findNearestBoardingPole(
+function findNearestBoardingPole(
   network: BusNetwork,
   direction: BusDirection,
   origin: Coordinates,

@@ -16,7 +16,7 @@ export interface Countdown extends Departure {
 export const DWELL_TIME_MS = MINUTE_MS;
 
 /** The only rounding of an ETA to minutes, so that figures, verdicts and spoken labels agree. */
-export function getMinutesUntil(etaMs: number, nowMs: number): number {
+function getMinutesUntil(etaMs: number, nowMs: number): number {
   return Math.max(0, Math.floor((etaMs - nowMs) / MINUTE_MS));
 }
 

@@ -16,7 +16,7 @@ export interface TramRoute {
 }
 
 /** The platforms of one direction, in the order of travel. */
-export function getDirectionPlatforms(stops: readonly TramStop[], direction: TramDirection): TramPlatform[] {
+function getDirectionPlatforms(stops: readonly TramStop[], direction: TramDirection): TramPlatform[] {
   return stops
     .flatMap((stop) => stop.platforms.filter((platform) => platform.direction === direction))
     .sort((a, b) => a.trackPos_m - b.trackPos_m);
