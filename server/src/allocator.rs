@@ -12,3 +12,12 @@ pub fn release_large_blocks_on_free() {
         unsafe { libc::mallopt(libc::M_MMAP_THRESHOLD, MMAP_THRESHOLD_BYTES) };
     }
 }
+
+/// Returns to the system the pages of the small blocks that an import has freed.
+pub fn release_free_pages() {
+    // SAFETY: `malloc_trim` takes no pointer, and locks each heap that it trims.
+    #[cfg(all(target_os = "linux", target_env = "gnu"))]
+    unsafe {
+        libc::malloc_trim(0);
+    }
+}

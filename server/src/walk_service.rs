@@ -9,6 +9,7 @@ use rayon::{ThreadPool, ThreadPoolBuilder};
 use tokio::sync::{Semaphore, oneshot};
 use tokio::task::spawn_blocking;
 
+use crate::allocator::release_free_pages;
 use crate::error::ApiError;
 use crate::geography::Point;
 use crate::walk::{StreetGraph, Walk};
@@ -27,6 +28,7 @@ pub struct WalkService {
 impl WalkService {
     pub async fn load(street_data_path: PathBuf) -> anyhow::Result<Self> {
         let graph = spawn_blocking(move || StreetGraph::load(&street_data_path)).await??;
+        release_free_pages();
         let search_threads = ThreadPoolBuilder::new()
             .num_threads(available_parallelism()?.get().min(MAX_CONCURRENT_SEARCHES))
             .thread_name(|index| format!("walk-{index}"))

@@ -12,6 +12,7 @@ use reqwest::Url;
 use sqlx::SqlitePool;
 
 use super::{Network, import_network};
+use crate::allocator::release_free_pages;
 use crate::clock::SharedClock;
 use crate::error::ApiError;
 use crate::prepared_response::PreparedResponse;
@@ -175,6 +176,7 @@ impl NetworkStore {
             "imported the network"
         );
         self.snapshot.store(Some(Arc::new(snapshot)));
+        release_free_pages();
         Ok(())
     }
 }

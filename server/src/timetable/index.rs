@@ -36,12 +36,20 @@ pub fn get_line_id<'a>(feed: &'a Feed, trip: &Trip) -> &'a str {
     }
 }
 
-/// Whether a bus trip ends on its line's route, but far before the end that the headsign names.
-fn is_short_working(feed: &Feed, bus_lines: &[BusLine], trip: &Trip, last_stop: &StopTime) -> bool {
-    let Some(last_pole_number) = feed.stops[usize::from(last_stop.stop_index)].number else {
+/// Whether a bus trip leaves its line's route far before the end that the headsign names.
+///
+/// It is judged by the last but one stop: the last can be off the route, or the start of a loop.
+fn is_short_working(
+    feed: &Feed,
+    bus_lines: &[BusLine],
+    trip: &Trip,
+    stop_times: &[StopTime],
+) -> bool {
+    let last_departure = &stop_times[stop_times.len() - 2];
+    let Some(pole_number) = feed.stops[usize::from(last_departure.stop_index)].number else {
         return false;
     };
-    let last_pole_id = last_pole_number.to_string();
+    let pole_id = pole_number.to_string();
     bus_lines
         .iter()
         .filter(|line| line.id == get_line_id(feed, trip))
@@ -49,7 +57,7 @@ fn is_short_working(feed: &Feed, bus_lines: &[BusLine], trip: &Trip, last_stop: 
         .filter(|direction| direction.dir == trip.direction)
         .any(|direction| {
             let pole_ids = &direction.pole_ids;
-            let omitted_count = pole_ids.iter().rev().position(|id| *id == last_pole_id);
+            let omitted_count = pole_ids.iter().rev().skip(1).position(|id| *id == pole_id);
             omitted_count
                 .is_some_and(|count| count * 100 > pole_ids.len() * MAX_OMITTED_POLE_PERCENT)
         })
@@ -84,7 +92,7 @@ pub fn index_departures(
             get_tram_stop(first_stop),
             get_tram_stop(last_stop),
         ) {
-            (RouteType::Bus, ..) if is_short_working(feed, bus_lines, trip, last_stop) => continue,
+            (RouteType::Bus, ..) if is_short_working(feed, bus_lines, trip, stop_times) => continue,
             (RouteType::Bus, ..) => trip.direction,
             (_, Some(first), Some(last)) if first.order < last.order => TramDirection::A as u8,
             (_, Some(_), Some(_)) => TramDirection::B as u8,

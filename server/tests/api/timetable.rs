@@ -221,11 +221,17 @@ async fn tram_direction_follows_the_stops_of_the_trip() {
 
 #[tokio::test]
 async fn short_working_is_not_the_last_departure() {
-    let gtfs = GtfsBuilder::new()
-        .set_schedule("daily", "22:00")
-        .add_trip("unused", 0, "Cementerio", &["p4", "p1", "p2"])
-        .set_schedule("daily", "23:00")
-        .add_trip("unused", 0, "Cementerio", &["p4", "p1"]);
-    let day = get_day(&TestApp::start_with_gtfs(gtfs).await, "2027-01-15").await;
-    assert_eq!(day["lastDeparture"], "2027-01-15T21:00:00Z");
+    // It ends on the route, off the route, and back at the first pole.
+    for last_stop_id in ["p1", "p3", "p4"] {
+        let gtfs = GtfsBuilder::new()
+            .set_schedule("daily", "22:00")
+            .add_trip("unused", 0, "Cementerio", &["p4", "p1", "p2", "p4"])
+            .set_schedule("daily", "23:00")
+            .add_trip("unused", 0, "Cementerio", &["p4", last_stop_id]);
+        let day = get_day(&TestApp::start_with_gtfs(gtfs).await, "2027-01-15").await;
+        assert_eq!(
+            day["lastDeparture"], "2027-01-15T21:00:00Z",
+            "{last_stop_id}"
+        );
+    }
 }
