@@ -1,4 +1,4 @@
-//! Runs street searches on their own threads, so that they never delay the async runtime.
+//! Runs street searches on their own threads, so that they do not block the async runtime.
 
 use std::path::PathBuf;
 use std::sync::Arc;
