@@ -71,18 +71,24 @@ export function createApiClient({
   fetch,
   timeoutMs = DEFAULT_TIMEOUT_MS,
 }: ApiClientOptions): ApiClient {
-  const client = createClient<paths>({
-    baseUrl,
-    // ky's own timeout ends at the headers; the signal also covers the body.
-    fetch: (request: Request & RequestOptions) =>
-      ky(request, {
-        fetch,
-        retry: 0,
-        timeout: false,
-        throwHttpErrors: false,
-        signal: AbortSignal.any([request.signal, AbortSignal.timeout(request.timeoutMs ?? timeoutMs)]),
-      }),
-  });
+  const sendRequest = async (request: Request & RequestOptions): Promise<Response> => {
+    const requestTimeoutMs = request.timeoutMs ?? timeoutMs;
+    const deadlineMs = Date.now() + requestTimeoutMs;
+    const response = await ky(request, {
+      fetch,
+      retry: 0,
+      throwHttpErrors: false,
+      // ky's own timeout ends at the headers; the signal also covers the body.
+      timeout: false,
+      signal: AbortSignal.any([request.signal, AbortSignal.timeout(requestTimeoutMs)]),
+    });
+    // Timers stop while the app is suspended. A response held that long would set the clock back.
+    if (Date.now() > deadlineMs)
+      throw new Error(`Response arrived after the timeout of ${requestTimeoutMs} ms`);
+    return response;
+  };
+
+  const client = createClient<paths>({ baseUrl, fetch: sendRequest });
   client.use({
     onResponse: ({ request, schemaPath, response }) =>
       verifyResponse(`${request.method} ${schemaPath}`, response),

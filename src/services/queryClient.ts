@@ -99,3 +99,15 @@ export async function restoreQueries(queryClient: QueryClient): Promise<void> {
 export async function removeStoredQueries(): Promise<void> {
   await persister.removeQueries().catch(ignoreCacheError);
 }
+
+/** Removes every response that shows where the rider has been. The network is the same for everyone. */
+export async function removePersonalQueries(queryClient: QueryClient): Promise<void> {
+  const isPersonal = ({ queryKey }: Query): boolean => queryKey[0] !== 'network';
+  // A response in flight would be stored again.
+  await queryClient.cancelQueries({ predicate: isPersonal });
+  await removeStoredQueries();
+  await persister.persistQueryByKey(['network'], queryClient).catch(ignoreCacheError);
+  // A mounted screen keeps the data of a removed query, so its queries are reset instead.
+  queryClient.removeQueries({ predicate: (query) => isPersonal(query) && query.getObserversCount() === 0 });
+  void queryClient.resetQueries({ predicate: isPersonal });
+}

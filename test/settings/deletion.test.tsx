@@ -66,6 +66,15 @@ test('erases the cached walks and arrivals from storage', async () => {
   expect(await readStorage()).not.toMatch(/cierzo\.cache-\["(walk|tramArrivals)"/);
 });
 
+test('keeps the stops, so that the app still opens offline', async () => {
+  const app = await renderApp({ position });
+  await app.setOnline(false);
+  await pressButton('Settings');
+  await deleteData();
+  await app.restart();
+  expect(screen.getByRole('heading', { name: /^Plaza España/ })).toBeOnTheScreen();
+});
+
 test('erases the cached walks from memory', async () => {
   const { services } = await renderApp({ position });
   await pressButton('Settings');

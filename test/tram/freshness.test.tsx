@@ -134,6 +134,21 @@ describe('time', () => {
     },
   );
 
+  test('a response that was held while the app was suspended does not set the clock back', async () => {
+    const { server } = await renderTramAt0806();
+    const response = server.createResponse(server.handlers['GET /tram/arrivals']({ query: {} }));
+    let deliverResponse;
+    server.handlers['GET /tram/arrivals'] = () => new Promise((resolve) => (deliverResponse = resolve));
+    await advanceTime(31 * SECOND_MS);
+    await setAppState('background');
+    await advanceTime(20 * MINUTE_MS);
+
+    deliverResponse(response);
+    await setAppState('active');
+
+    expect(queryVerdict()).toBeNull();
+  });
+
   test('polls every 30 seconds on screen', async () => {
     const { server } = await renderTramAt0806();
     await advanceTime(61 * SECOND_MS);
