@@ -26,7 +26,12 @@ export function DepartureHeading({
   return (
     <View style={styles.row}>
       <LineBadge code={lineCode} color={lineColor} />
-      <AppText variant="cardTitle" color={isStale ? colors.secondaryText : colors.text} style={styles.title}>
+      <AppText
+        variant="cardTitle"
+        maxFontSizeMultiplier={2}
+        color={isStale ? colors.secondaryText : colors.text}
+        style={styles.title}
+      >
         {t('departures.to', { destination })}
       </AppText>
     </View>
