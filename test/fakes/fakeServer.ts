@@ -8,7 +8,14 @@ export function createFakeServer({ tramArrivals = [], tramNotices = [], network 
   const server = {
     tramArrivals,
     tramNotices,
-    network: { version: 'v1', tramStops: TRAM_STOPS, busLines: [], busPoles: [], ...network },
+    network: {
+      version: 'v1',
+      validFrom: '2026-06-23',
+      tramStops: TRAM_STOPS,
+      busLines: [],
+      busPoles: [],
+      ...network,
+    },
     isReachable: true,
     /** Server time minus device time. */
     clockOffsetMs: 0,

@@ -24,8 +24,8 @@ test('a link that cannot be opened is reported', async () => {
   expect(screen.getByText('The link could not be opened.')).toBeOnTheScreen();
 });
 
-test('dates the network data', () => {
-  expect(screen.getByText('Updated on 15 January 2027')).toBeOnTheScreen();
+test("gives the network data's own date, not that of the download", () => {
+  expect(screen.getByText('Data dated 23 June 2026')).toBeOnTheScreen();
 });
 
 test('says that the app is unofficial', () => {

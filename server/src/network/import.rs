@@ -16,11 +16,18 @@ pub fn import_network(content: &[u8], fetched_at: DateTime<Utc>) -> anyhow::Resu
     let patterns = find_main_patterns(&feed);
     let tram_stops = build_tram_stops(&patterns)?;
     let (bus_lines, bus_poles) = build_bus_network(&patterns)?;
-    let version = hash_content(&serde_json::to_vec(&(&tram_stops, &bus_lines, &bus_poles))?);
+    let valid_from = feed.start_date;
+    let version = hash_content(&serde_json::to_vec(&(
+        valid_from,
+        &tram_stops,
+        &bus_lines,
+        &bus_poles,
+    ))?);
     let schedule = Schedule::build(&feed, &tram_stops, &bus_lines)?;
     Ok(Network {
         version,
         fetched_at,
+        valid_from,
         tram_stops,
         bus_lines,
         bus_poles,

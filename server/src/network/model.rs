@@ -1,6 +1,6 @@
 //! The static network as the API publishes it.
 
-use chrono::{DateTime, Utc};
+use chrono::{DateTime, NaiveDate, Utc};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
@@ -20,10 +20,13 @@ pub enum TransportMode {
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Network {
-    /// Hash of the stops, lines and poles.
+    /// Hash of the stops, lines, poles and `validFrom`.
     pub version: String,
     /// When the source file was downloaded.
     pub fetched_at: DateTime<Utc>,
+    /// The date from which the source file applies, when it states one.
+    #[schema(required)]
+    pub valid_from: Option<NaiveDate>,
     /// North to south.
     pub tram_stops: Vec<TramStop>,
     /// Day, circular and night lines, each group ordered by code.

@@ -71,6 +71,13 @@ async fn tram_platforms_equal_the_reference() {
 
 #[tokio::test]
 #[ignore = "requires CAPTURE_DIRECTORY"]
+async fn network_has_the_date_of_the_source_file() {
+    let network = start_app().await.get_json("/static/network").await;
+    assert_eq!(network["validFrom"], "2026-06-23");
+}
+
+#[tokio::test]
+#[ignore = "requires CAPTURE_DIRECTORY"]
 async fn bus_directions_equal_the_reference() {
     let snapshot = start_app().await.state.network.get_snapshot().unwrap();
     let lines = &snapshot.network.bus_lines;

@@ -60,7 +60,9 @@ export default function SourcesRoute(): ReactElement {
           >
             {name === 'network' && network && (
               <AppText variant="label">
-                {t('settings.sources.updatedOn', { date: formatLongDate(i18n.language, network.fetchedAt) })}
+                {t(network.validFrom ? 'settings.sources.validFrom' : 'settings.sources.downloadedOn', {
+                  date: formatLongDate(i18n.language, network.validFrom ?? network.fetchedAt),
+                })}
               </AppText>
             )}
             <ExternalLink label={attribution} url={url} />

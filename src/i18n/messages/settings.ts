@@ -54,11 +54,11 @@ export const en = {
       },
       feedback: {
         title: 'Your messages',
-        text: 'Only if you write to us: the text, the app version, a stop if you attach it, and a random code that brings you our reply. We keep them until you tap “Delete my data”.',
+        text: 'Only if you write to us: the text, the app version, a stop if you attach it, and a random code that brings you our reply. We keep them until you tap “Delete my data”, and our backups for about 14 days more.',
       },
       widgets: {
         title: 'Widgets',
-        text: 'A widget asks our server for its stop, pole or the list of stations, even while the app is closed. It sends no position.',
+        text: 'A widget asks our server for its stop, pole or the list of stations, even while the app is closed. It sends no position. On Android, another app could read the widget’s picture, which names its stop.',
       },
       maps: {
         title: 'Maps',
@@ -74,7 +74,7 @@ export const en = {
       },
       choices: {
         title: 'Your choices',
-        text: 'Pinned stops, lines, favourites, usual directions, recent walks and settings. They can be part of your phone’s own backup. “Delete my data” erases them.',
+        text: 'Pinned stops, lines, favourites, usual directions, recent walks and settings. On an iPhone they can be part of its own backup. “Delete my data” erases them.',
       },
     },
   },
@@ -102,7 +102,8 @@ export const en = {
       title: 'Bizi Zaragoza',
       text: 'When the city’s station list fails, the counts come from Bizi Zaragoza’s public feed.',
     },
-    updatedOn: 'Updated on {{date}}',
+    validFrom: 'Data dated {{date}}',
+    downloadedOn: 'Downloaded on {{date}}',
     linkFailed: 'The link could not be opened.',
   },
 };
@@ -163,11 +164,11 @@ export const es: typeof en = {
       },
       feedback: {
         title: 'Tus mensajes',
-        text: 'Solo si nos escribes: el texto, la versión de la app, una parada si la adjuntas y un código aleatorio para hacerte llegar la respuesta. Los guardamos hasta que toques «Borrar mis datos».',
+        text: 'Solo si nos escribes: el texto, la versión de la app, una parada si la adjuntas y un código aleatorio para hacerte llegar la respuesta. Los guardamos hasta que toques «Borrar mis datos», y en nuestras copias de seguridad unos 14 días más.',
       },
       widgets: {
         title: 'Los widgets',
-        text: 'Cada widget pide a nuestro servidor su parada, su poste o la lista de estaciones, aunque la app esté cerrada. No envía tu ubicación.',
+        text: 'Cada widget pide a nuestro servidor su parada, su poste o la lista de estaciones, aunque la app esté cerrada. No envía tu ubicación. En Android, otra app podría leer la imagen del widget, donde aparece su parada.',
       },
       maps: {
         title: 'Los mapas',
@@ -183,7 +184,7 @@ export const es: typeof en = {
       },
       choices: {
         title: 'Tus preferencias',
-        text: 'Paradas fijadas, líneas, favoritos, sentidos habituales, caminos recientes y ajustes. Pueden entrar en la copia de seguridad de tu móvil. «Borrar mis datos» los elimina.',
+        text: 'Paradas fijadas, líneas, favoritos, sentidos habituales, caminos recientes y ajustes. En un iPhone pueden entrar en su copia de seguridad. «Borrar mis datos» los elimina.',
       },
     },
   },
@@ -211,7 +212,8 @@ export const es: typeof en = {
       title: 'Bizi Zaragoza',
       text: 'Cuando falla la lista de estaciones del Ayuntamiento, usamos los datos públicos de Bizi Zaragoza.',
     },
-    updatedOn: 'Actualizados el {{date}}',
+    validFrom: 'Datos del {{date}}',
+    downloadedOn: 'Descargados el {{date}}',
     linkFailed: 'No se ha podido abrir el enlace.',
   },
 };

@@ -95,7 +95,7 @@ pub fn read_services(
     Ok(rows)
 }
 
-fn parse_date(text: &str) -> anyhow::Result<NaiveDate> {
+pub fn parse_date(text: &str) -> anyhow::Result<NaiveDate> {
     NaiveDate::parse_from_str(text, "%Y%m%d")
         .ok()
         .filter(|_| text.len() == "YYYYMMDD".len())

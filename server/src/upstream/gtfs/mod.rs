@@ -3,6 +3,7 @@
 //! A [`Feed`] exists only during an import; the server keeps what it derives from it.
 
 mod calendar;
+mod feed_info;
 mod parser;
 mod table;
 
@@ -14,6 +15,7 @@ pub use parser::parse_feed;
 use crate::geography::Point;
 
 pub struct Feed {
+    pub start_date: Option<NaiveDate>,
     pub stops: Vec<Stop>,
     pub routes: Vec<Route>,
     pub services: Vec<Service>,

@@ -6,6 +6,7 @@ use anyhow::{Context, ensure};
 use chrono::NaiveDate;
 
 use super::calendar::read_services;
+use super::feed_info::read_start_date;
 use super::table::Column::{Optional, Required};
 use super::table::{Archive, IndexedRows, MEGABYTE, Table, parse_field, parse_flag};
 use super::{Feed, Route, RouteType, Service, Stop, StopTime, Trip};
@@ -91,6 +92,7 @@ pub fn parse_feed(content: &[u8], import_date: NaiveDate) -> anyhow::Result<Feed
         tracing::warn!("trips.txt: the calendar lacks the service_id of {undated_count} trips");
     }
     Ok(Feed {
+        start_date: read_start_date(&mut archive),
         shapes: read_shapes(&mut archive)?,
         stop_times: read_stop_times(&mut archive, &trips, &stops)?,
         stops: stops.rows,
