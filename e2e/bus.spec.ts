@@ -34,7 +34,8 @@ test.describe('with the bus feed down', () => {
 
   test('the board still lists the lines with their timetable', async ({ page }) => {
     await completeFirstLaunch(page);
-    await page.goto('/bus');
+    // The nearest pole differs between day and night.
+    await page.goto('/bus/142');
     await page.getByRole('button', { name: 'Full board' }).click();
 
     await expect(page.getByRole('button', { name: /^Bus 22 to .*(until|Resumes)/ })).toBeVisible();

@@ -41,16 +41,16 @@ async function createShortcuts(page: Page) {
   await page.getByRole('button', { name: /^(Search|Buscar)$/ }).click();
 }
 
-const commuterLines = saveLines('22', '35', 'Ci1');
+const saveCommuterLines = saveLines('22', '35', 'Ci1');
 
 defineScreenshots('bus', [
-  { name: 'live', path: '/bus', beforeLaunch: commuterLines },
+  { name: 'live', path: '/bus', beforeLaunch: saveCommuterLines },
   { name: 'no-saved-lines', path: '/bus' },
   { name: 'loading', path: '/bus', beforeLaunch: suspendLiveRequests },
   { name: 'night', path: '/bus', scenario: 'night' },
   { name: 'stale', path: '/bus', interact: relaunchWithStaleData },
   { name: 'offline', path: '/bus', interact: relaunchOffline },
-  { name: 'outage', path: '/bus', scenario: 'busOutage', beforeLaunch: commuterLines },
+  { name: 'outage', path: '/bus', scenario: 'busOutage', beforeLaunch: saveCommuterLines },
   { name: 'expired-timetable', path: '/bus', scenario: 'expiredTimetable' },
   { name: 'projected', path: '/bus', scenario: 'failingPole' },
   { name: 'approximate-location', path: '/bus', devSettings: { positionPreset: 'approximate' } },
@@ -65,7 +65,7 @@ defineScreenshots('bus', [
   { name: 'board-unknown-pole', path: '/bus/board/99999' },
   { name: 'lines', path: '/bus/lines', beforeLaunch: saveLines('22', 'Ci1', '24') },
   { name: 'lines-none-saved', path: '/bus/lines' },
-  { name: 'line', path: '/bus/line/22', beforeLaunch: commuterLines },
+  { name: 'line', path: '/bus/line/22', beforeLaunch: saveCommuterLines },
   { name: 'line-loop', path: '/bus/line/Ci3' },
   { name: 'line-night', path: '/bus/line/N2' },
   { name: 'line-unknown', path: '/bus/line/24' },

@@ -9,7 +9,7 @@ function buildCandidates(metersToA, metersToB) {
   ];
 }
 
-function choose(overrides) {
+function chooseTestItem(overrides) {
   return chooseItem({
     manualId: null,
     position: buildPosition(CITY_CENTER),
@@ -35,25 +35,28 @@ test('the nearest item changes only when another is 20 m closer', () => {
 });
 
 test('a manual pick wins over a pin', () => {
-  expect(choose({ manualId: 'A', pins: [buildPinAt('B', 0)] }).reason.kind).toBe('manual');
+  expect(chooseTestItem({ manualId: 'A', pins: [buildPinAt('B', 0)] }).reason.kind).toBe('manual');
 });
 
 test.each([
   [249, 'B'],
   [251, 'A'],
 ])('with a pin for B %i m away, the choice is %s', (east, expectedId) => {
-  expect(choose({ pins: [buildPinAt('B', east)] }).id).toBe(expectedId);
+  expect(chooseTestItem({ pins: [buildPinAt('B', east)] }).id).toBe(expectedId);
 });
 
 test('the closest of two pins wins', () => {
-  expect(choose({ pins: [buildPinAt('A', 200), buildPinAt('B', 90)] }).id).toBe('B');
+  expect(chooseTestItem({ pins: [buildPinAt('A', 200), buildPinAt('B', 90)] }).id).toBe('B');
 });
 
 test('a pin whose stop left the network is skipped', () => {
-  expect(choose({ pins: [buildPinAt('removed', 0)] })).toEqual({ id: 'A', reason: { kind: 'nearest' } });
+  expect(chooseTestItem({ pins: [buildPinAt('removed', 0)] })).toEqual({
+    id: 'A',
+    reason: { kind: 'nearest' },
+  });
 });
 
 test('an imprecise position does not activate a pin', () => {
   const position = buildPosition(CITY_CENTER, { accuracyMeters: 2500 });
-  expect(choose({ position, pins: [buildPinAt('B', 0)] }).reason.kind).toBe('nearest');
+  expect(chooseTestItem({ position, pins: [buildPinAt('B', 0)] }).reason.kind).toBe('nearest');
 });

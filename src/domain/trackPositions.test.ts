@@ -35,21 +35,21 @@ test('a later tram is never ahead of an earlier one', () => {
 });
 
 describe('separateMarkers', () => {
-  const separate = (...offsets) =>
+  const separateOffsets = (...offsets) =>
     separateMarkers(
       offsets.map((offset) => ({ offset, width: 40 })),
       300,
     ).map(({ offset }) => offset);
 
   test('keeps markers that do not overlap to scale', () => {
-    expect(separate(10, 100)).toEqual([10, 100]);
+    expect(separateOffsets(10, 100)).toEqual([10, 100]);
   });
 
   test('moves a bunched marker behind the one ahead', () => {
-    expect(separate(10, 15)).toEqual([10, 50]);
+    expect(separateOffsets(10, 15)).toEqual([10, 50]);
   });
 
   test('keeps bunched markers at the far end inside the track', () => {
-    expect(separate(250, 255)).toEqual([220, 260]);
+    expect(separateOffsets(250, 255)).toEqual([220, 260]);
   });
 });

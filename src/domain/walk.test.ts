@@ -1,7 +1,7 @@
 import { buildPosition, CITY_CENTER, offsetBy } from '../../test/builders/geo';
 import { estimateWalk, roundToGrid } from './walk';
 
-function estimate({ east = 200, accuracyMeters = 10, samples = [], pace = 'normal' } = {}) {
+function estimateTestWalk({ east = 200, accuracyMeters = 10, samples = [], pace = 'normal' } = {}) {
   const position = buildPosition(CITY_CENTER, { east, accuracyMeters });
   return estimateWalk({ position, destination: CITY_CENTER, samples, pace });
 }
@@ -9,14 +9,14 @@ function estimate({ east = 200, accuracyMeters = 10, samples = [], pace = 'norma
 const buildSample = (east, distance_m) => ({ ...offsetBy(CITY_CENTER, { east }), distance_m });
 
 test('adds the straight line to the nearest sample to the walk from that sample', () => {
-  expect(estimate({ samples: [buildSample(150, 900), buildSample(210, 300)] })).toMatchObject({
+  expect(estimateTestWalk({ samples: [buildSample(150, 900), buildSample(210, 300)] })).toMatchObject({
     distanceMeters: 310,
     isApproximate: false,
   });
 });
 
 test('without a route, the walk is 1.3 times the straight line and approximate', () => {
-  expect(estimate()).toMatchObject({ distanceMeters: 260, isApproximate: true });
+  expect(estimateTestWalk()).toMatchObject({ distanceMeters: 260, isApproximate: true });
 });
 
 test.each([
@@ -25,22 +25,22 @@ test.each([
   [300, 'slow', 5],
   [300, 'fast', 3],
 ])('%i m at a %s pace takes %i minutes', (distanceMeters, pace, minutes) => {
-  expect(estimate({ samples: [buildSample(200, distanceMeters)], pace }).minutes).toBe(minutes);
+  expect(estimateTestWalk({ samples: [buildSample(200, distanceMeters)], pace }).minutes).toBe(minutes);
 });
 
 test.each([
   [39, true],
   [41, false],
 ])('%i m from the platform, being at the stop is %s', (east, isAtStop) => {
-  expect(estimate({ east }).isAtStop).toBe(isAtStop);
+  expect(estimateTestWalk({ east }).isAtStop).toBe(isAtStop);
 });
 
 test('there is no walk from a position less accurate than 200 m', () => {
-  expect(estimate({ accuracyMeters: 201 })).toBeNull();
+  expect(estimateTestWalk({ accuracyMeters: 201 })).toBeNull();
 });
 
 test('there is no walk beyond 5 km', () => {
-  expect(estimate({ east: 5010 })).toBeNull();
+  expect(estimateTestWalk({ east: 5010 })).toBeNull();
 });
 
 test('the grid point has three decimals', () => {

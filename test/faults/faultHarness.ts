@@ -45,7 +45,8 @@ export async function renderCity({ server = createCityServer(), services, ...opt
 }
 
 export async function openTab(name) {
-  await pressElement(screen.getByLabelText(new RegExp(`^${name}(, tab|$)`)));
+  // The tab bar is last in the tree. Its buttons have a label of their own only on iOS.
+  await pressElement(screen.getAllByText(name).at(-1));
 }
 
 /** Opens each tab and reports whether it shows figures. Throws when the app has crashed. */

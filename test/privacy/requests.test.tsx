@@ -89,7 +89,7 @@ describe('during a visit to every screen', () => {
   let globalFetch;
 
   beforeAll(async () => {
-    globalFetch = jest.spyOn(globalThis, 'fetch');
+    globalFetch = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('Unexpected global fetch'));
     visit = await recordFullVisit();
     await screen.unmount();
   });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { BASE_COLORS } from '@/theme/colors';
 import { MINUTE_MS, SECOND_MS, DAY_MS } from '@/utils/duration';
@@ -8,7 +8,14 @@ import { toInstantMs } from '../builders/time';
 import { buildTramArrival, PLAZA_ESPANA } from '../builders/tram';
 import { createFakeServer } from '../fakes/fakeServer';
 import { getHeading, queryVerdict, queryVisibleText } from '../queries';
-import { advanceTime, pressButton, pressElement, renderApp, setAppState } from '../renderApp';
+import {
+  advanceTime,
+  flushPendingWork,
+  pressButton,
+  pressElement,
+  renderApp,
+  setAppState,
+} from '../renderApp';
 
 const position = buildPosition(PLAZA_ESPANA, { east: 200 });
 
@@ -153,6 +160,15 @@ describe('time', () => {
     const { server } = await renderTramAt0806();
     await advanceTime(61 * SECOND_MS);
     expect(server.getRequests('/tram/arrivals')).toHaveLength(3);
+  });
+
+  test('pulling down refreshes at once', async () => {
+    const { server } = await renderTramAt0806();
+    server.tramArrivals = [buildTramArrival('08:09')];
+    const [scrollView] = screen.root.queryAll(({ props }) => props.refreshControl);
+    await act(() => scrollView.props.refreshControl.props.onRefresh());
+    await flushPendingWork();
+    expect(getMainFigure(9)).toBeOnTheScreen();
   });
 
   test('does not poll from another tab', async () => {

@@ -9,7 +9,7 @@ use crate::upstream::gtfs::Service;
 /// A weekday is a regular service day if the line's most frequent weekday has fewer than this
 /// many times its dates. That excludes a night line's holiday Mondays, and keeps the weekdays
 /// that the file omits for part of its period.
-const MAX_WEEKDAY_RARITY: usize = 4;
+const MAX_WEEKDAY_COUNT_RATIO: usize = 4;
 /// Enough weeks to outvote holidays, and few enough to follow a change of season.
 const RECENT_DATE_COUNT: usize = 9;
 
@@ -50,7 +50,7 @@ impl LineCalendar {
         for other_date in self.trip_counts.keys() {
             date_counts[get_weekday_index(other_date)] += 1;
         }
-        if date_counts[get_weekday_index(&date)] * MAX_WEEKDAY_RARITY
+        if date_counts[get_weekday_index(&date)] * MAX_WEEKDAY_COUNT_RATIO
             <= date_counts.into_iter().max()?
         {
             return None;

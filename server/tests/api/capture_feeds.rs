@@ -30,14 +30,14 @@ async fn both_bike_feeds_give_the_same_276_stations() {
             .await
             .get_json("/bike/stations")
             .await;
-        let stations = || iter_array(&body["stations"]);
+        let iter_stations = || iter_array(&body["stations"]);
         assert!(
-            stations()
+            iter_stations()
                 .map(|station| station["postNumber"].as_u64().unwrap())
                 .eq(1..=276)
         );
         lists.push(
-            stations()
+            iter_stations()
                 .map(|station| json!([station["id"], station["name"]]))
                 .collect::<Value>(),
         );

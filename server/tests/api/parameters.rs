@@ -89,8 +89,9 @@ async fn collect_statuses(replace: impl Fn(String) -> Vec<Vec<String>>) -> Vec<(
 #[tokio::test]
 async fn bad_value_is_a_documented_client_error() {
     let long_value = "1".repeat(20_000);
-    let values = || BAD_VALUES.into_iter().chain([long_value.as_str()]);
-    let statuses = collect_statuses(|_| values().map(|value| vec![value.to_owned()]).collect());
+    let iter_values = || BAD_VALUES.into_iter().chain([long_value.as_str()]);
+    let statuses =
+        collect_statuses(|_| iter_values().map(|value| vec![value.to_owned()]).collect());
     for (parameter, status) in statuses.await {
         // Any `version` is valid: it differs from the current one.
         assert!(

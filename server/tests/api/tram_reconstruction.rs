@@ -91,7 +91,7 @@ impl Line {
     }
 }
 
-fn accumulate(start: i64, steps: &[i64]) -> Vec<i64> {
+fn compute_prefix_sums(start: i64, steps: &[i64]) -> Vec<i64> {
     let sums = steps.iter().scan(start, |sum, step| {
         *sum += step;
         Some(*sum)
@@ -110,12 +110,12 @@ prop_compose! {
     ) -> Line {
         let scheduled_legs_s: Vec<_> = legs.iter().map(|(leg_s, _)| *leg_s).collect();
         let actual_legs_s: Vec<_> = legs.iter().map(|(leg_s, delay_s)| leg_s + delay_s).collect();
-        let departures_s = accumulate(first_departure_s, &headways_s);
+        let departures_s = compute_prefix_sums(first_departure_s, &headways_s);
         let vehicles = departures_s.into_iter().zip(short_workings).map(|(departure_s, end_index)| Vehicle {
-            arrivals_s: accumulate(departure_s, &actual_legs_s),
+            arrivals_s: compute_prefix_sums(departure_s, &actual_legs_s),
             destination_index: end_index.unwrap_or(TERMINUS_INDEX),
         });
-        Line { running_times_s: accumulate(0, &scheduled_legs_s), vehicles: vehicles.collect(), missing_platform_index }
+        Line { running_times_s: compute_prefix_sums(0, &scheduled_legs_s), vehicles: vehicles.collect(), missing_platform_index }
     }
 }
 

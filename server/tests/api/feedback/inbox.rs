@@ -51,12 +51,20 @@ async fn pages_name_the_attached_stop() {
     let (app, cookie) = start_signed_in().await;
     let network = app.get_json("/static/network").await;
     let (stop, pole) = (&network["tramStops"][0], &network["busPoles"][0]);
-    let describe = |kind, item: &serde_json::Value, field: &str| {
+    let describe_item = |kind, item: &serde_json::Value, field: &str| {
         format!("{kind} {} · {}", item["id"], item[field]).replace('"', "")
     };
     for (mode, stop_id, expected) in [
-        ("tram", &stop["id"], describe("Tram stop", stop, "name")),
-        ("bus", &pole["id"], describe("Bus pole", pole, "street")),
+        (
+            "tram",
+            &stop["id"],
+            describe_item("Tram stop", stop, "name"),
+        ),
+        (
+            "bus",
+            &pole["id"],
+            describe_item("Bus pole", pole, "street"),
+        ),
         ("bus", &json!("99999"), "Bus pole 99999<".to_owned()),
         ("bike", &json!("279"), "Bike station 279<".to_owned()),
     ] {

@@ -6,7 +6,7 @@ use tokio::net::{TcpListener, TcpStream};
 use wiremock::ResponseTemplate;
 
 const PARTIAL_RESPONSE: &[u8] = b"HTTP/1.1 200 OK\r\ncontent-length: 1000000\r\n\r\n";
-const DRIP_INTERVAL: Duration = Duration::from_millis(50);
+const WRITE_INTERVAL: Duration = Duration::from_millis(50);
 
 /// The failures that complete at once.
 pub async fn list_immediate_faults() -> Vec<(&'static str, ResponseTemplate)> {
@@ -38,7 +38,7 @@ pub async fn list_immediate_faults() -> Vec<(&'static str, ResponseTemplate)> {
 pub async fn list_stalling_faults() -> Vec<(&'static str, ResponseTemplate)> {
     vec![
         ("hang", build_hanging_response()),
-        ("slow drip", redirect_to_socket(drip_body).await),
+        ("slow drip", redirect_to_socket(write_body_slowly).await),
     ]
 }
 
@@ -67,8 +67,8 @@ async fn reset_connection(stream: TcpStream) {
     drop(stream);
 }
 
-async fn drip_body(mut stream: TcpStream) {
+async fn write_body_slowly(mut stream: TcpStream) {
     while stream.write_all(b" ").await.is_ok() {
-        tokio::time::sleep(DRIP_INTERVAL).await;
+        tokio::time::sleep(WRITE_INTERVAL).await;
     }
 }
